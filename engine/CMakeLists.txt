@@ -1,0 +1,31 @@
+cmake_minimum_required(VERSION 3.22)
+project(undertone_engine CXX)
+
+set(CMAKE_CXX_STANDARD 20)
+set(CMAKE_CXX_STANDARD_REQUIRED ON)
+set(CMAKE_POSITION_INDEPENDENT_CODE ON)
+
+option(UNDERTONE_BUILD_TESTS "Build the GoogleTest executables" OFF)
+set(UNDERTONE_SANITIZERS "" CACHE STRING "Value of -fsanitize, such as address,undefined")
+
+add_compile_options(-Wall -Wextra -fno-math-errno -fno-trapping-math)
+if(UNDERTONE_SANITIZERS)
+  add_compile_options(-fsanitize=${UNDERTONE_SANITIZERS} -fno-sanitize-recover=all -g1)
+  add_link_options(-fsanitize=${UNDERTONE_SANITIZERS})
+endif()
+
+find_package(Threads REQUIRED)
+find_package(PkgConfig REQUIRED)
+pkg_check_modules(FFMPEG REQUIRED IMPORTED_TARGET
+  libavformat libavcodec libavutil libswresample libswscale)
+pkg_check_modules(TAGLIB REQUIRED IMPORTED_TARGET taglib)
+
+file(GLOB_RECURSE ENGINE_SOURCES CONFIGURE_DEPENDS src/*.cpp)
+add_library(undertone_engine STATIC ${ENGINE_SOURCES})
+target_include_directories(undertone_engine PUBLIC src)
+target_link_libraries(undertone_engine PUBLIC PkgConfig::FFMPEG PkgConfig::TAGLIB Threads::Threads)
+
+if(UNDERTONE_BUILD_TESTS)
+  enable_testing()
+  add_subdirectory(test)
+endif()

@@ -1,0 +1,1 @@
+export type ExportFormat = 'mp3' | 'm4a' | 'wav' | 'flac';
