@@ -1,0 +1,55 @@
+#pragma once
+
+#include <cstddef>
+#include <cstdint>
+#include <limits>
+#include <span>
+
+#include "core/StereoFrame.h"
+#include "dsp/stretch/FrameSource.h"
+
+namespace undertone {
+
+// Changes speed and pitch independently, and converts the source's sample rate to the output's.
+// Positions are in source frames, counted from the first frame read after reset().
+// Only the constructor allocates. All other methods belong to one thread, such as the audio thread.
+class TimeStretcher {
+ public:
+  // Upper bound of the source audio that is read ahead of getSourcePosition().
+  static constexpr double kMaxLookaheadSeconds = 0.75;
+
+  explicit TimeStretcher(int outputSampleRate);
+
+  // Discards all buffered audio. The next output frame is the next frame that the source returns.
+  void reset(int sourceSampleRate, double speed, double pitchSemitones) noexcept;
+
+  // Ramps speed and pitch from their current values over `fadeMs`.
+  void setRates(double speed, double pitchSemitones, double fadeMs) noexcept;
+
+  // Like setRates(), but the position advances at `speed` at once and only the pitch is ramped, so
+  // that a span that starts here lasts exactly its length divided by `speed`.
+  void setRatesAtBoundary(double speed, double pitchSemitones, double fadeMs) noexcept;
+
+  // Fills `output` and returns the frame count, which is less than `output.size()` only when
+  // getSourcePosition() has reached `stopPosition`. Frames that `source` does not have count as
+  // silence and are requested again later, so the end of a stream needs no flush.
+  size_t renderFrames(FrameSource& source, std::span<StereoFrame> output,
+                      double stopPosition = std::numeric_limits<double>::infinity()) noexcept;
+
+  // Returns the source position of the next output frame.
+  double getSourcePosition() const noexcept { return sourcePosition_; }
+
+  // Returns an upper bound of the frames that rendering `outputFrameCount` frames reads next.
+  size_t getRequiredFrameCount(size_t outputFrameCount) const noexcept;
+
+ private:
+  int outputSampleRate_;
+  double sampleRateRatio_ = 1;
+  double speed_ = 1;
+  double sourcePosition_ = 0;
+  int64_t readFrameCount_ = 0;
+  StereoFrame previousFrame_;
+  StereoFrame nextFrame_;
+};
+
+}  // namespace undertone
