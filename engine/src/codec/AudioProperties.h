@@ -1,8 +1,13 @@
 #pragma once
 
+#include <cstdint>
 #include <optional>
 
 namespace undertone {
+
+constexpr int64_t kMaxTrackDurationMs = 24 * 60 * 60 * 1000;
+constexpr int kMaxChannelCount = 8;
+constexpr int kMaxSampleRate = 384'000;
 
 enum class FileFormat { kMp3, kM4a, kAac, kFlac, kWav, kAiff, kOgg, kOpus };
 
