@@ -23,6 +23,9 @@ class EffectChain {
   // ignored. A reverb tail keeps decaying after the fade.
   void setParameters(const EffectParameters& parameters, double fadeMs);
 
+  // Fades the reverberation, but not the dry signal, to silence. It stays muted until resetState.
+  void fadeOutReverb(int frameCount) { reverb_.fadeOutWetSignal(frameCount); }
+
   // Completes the fade at once, discards the reverb tail and returns the rotation to the front.
   void resetState();
 

@@ -48,6 +48,7 @@ void Reverb::setParameters(double mix, double room, int rampFrameCount) {
 void Reverb::resetState() {
   dryGain_.jumpToValue(dryGain_.getTarget());
   sendGain_.jumpToValue(sendGain_.getTarget());
+  wetGain_.jumpToValue(1);
   room_.jumpToValue(room_.getTarget());
   remainingTailFrameCount_ = 0;
   blockAdapter_ = {};
@@ -76,6 +77,7 @@ void Reverb::addReverberation(std::span<StereoFrame> frames) {
   std::copy(frames.begin(), frames.end(), wet.begin());
   applyGain(wet, sendGain_);
   blockAdapter_.processFrames(wet, [this](FrameBlock& block) { processWetBlock(block); });
+  applyGain(wet, wetGain_);
   applyGain(frames, dryGain_);
   for (size_t index = 0; index < frames.size(); ++index) {
     frames[index] = frames[index] + wet[index];

@@ -20,6 +20,8 @@ class Reverb {
 
   // `mix` and `room` range from 0 to 100. At a `mix` of 0, `room` is ignored.
   void setParameters(double mix, double room, int rampFrameCount);
+  // The wet signal stays muted until resetState.
+  void fadeOutWetSignal(int frameCount) { wetGain_.setTarget(0, frameCount); }
   void resetState();
   void processFrames(std::span<StereoFrame> frames);
   bool isActive() const { return sendGain_.getTarget() > 0 || remainingTailFrameCount_ > 0; }
@@ -31,6 +33,7 @@ class Reverb {
   int sampleRate_;
   LinearRamp dryGain_{1};
   LinearRamp sendGain_;
+  LinearRamp wetGain_{1};
   LinearRamp room_;
   size_t remainingTailFrameCount_ = 0;
   BlockAdapter blockAdapter_;
