@@ -5,6 +5,7 @@ set(CMAKE_CXX_STANDARD 20)
 set(CMAKE_CXX_STANDARD_REQUIRED ON)
 set(CMAKE_POSITION_INDEPENDENT_CODE ON)
 
+option(UNDERTONE_BUILD_NODE_BINDING "Build the Node addon" OFF)
 option(UNDERTONE_BUILD_TESTS "Build the GoogleTest executables" OFF)
 set(UNDERTONE_SANITIZERS "" CACHE STRING "Value of -fsanitize, such as address,undefined")
 
@@ -24,6 +25,10 @@ file(GLOB_RECURSE ENGINE_SOURCES CONFIGURE_DEPENDS src/*.cpp)
 add_library(undertone_engine STATIC ${ENGINE_SOURCES})
 target_include_directories(undertone_engine PUBLIC src)
 target_link_libraries(undertone_engine PUBLIC PkgConfig::FFMPEG PkgConfig::TAGLIB Threads::Threads)
+
+if(UNDERTONE_BUILD_NODE_BINDING)
+  add_subdirectory(bindings/node)
+endif()
 
 if(UNDERTONE_BUILD_TESTS)
   enable_testing()

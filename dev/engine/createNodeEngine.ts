@@ -13,14 +13,14 @@ export interface NodeEngine {
   /** Pulls interleaved stereo as a sound card would; silence while the stream is stopped. */
   renderFrames(frameCount: number): Float32Array;
   getUnderrunCount(): number;
+  /** Blocks until calls are applied and decoding has caught up, to pull faster than real time. */
+  waitUntilIdle(): void;
   /** Cancels running jobs and joins the engine's threads. The process stays alive until then. */
   dispose(): void;
 }
 
-interface AddonEngine extends Omit<NativeEngine, 'onEvent'> {
+interface AddonEngine extends Omit<NativeEngine, 'onEvent'>, Pick<NodeEngine, 'getUnderrunCount' | 'waitUntilIdle' | 'dispose'> {
   renderFrames(output: Float32Array): void;
-  getUnderrunCount(): number;
-  dispose(): void;
 }
 
 interface Addon {
@@ -40,6 +40,7 @@ export function createNodeEngine(): NodeEngine {
       return samples;
     },
     getUnderrunCount: engine.getUnderrunCount,
+    waitUntilIdle: engine.waitUntilIdle,
     dispose: engine.dispose,
   };
 }
