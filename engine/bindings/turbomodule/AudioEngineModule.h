@@ -61,8 +61,9 @@ class AudioEngineModule final : public NativeAudioEngineCxxSpec<AudioEngineModul
   void setSleepTimer(jsi::Runtime& runtime, std::optional<Value> timer) {
     runCommand(runtime, "setSleepTimer", {timer.value_or(Value())});
   }
-  Promise readTags(jsi::Runtime& runtime, Value source, std::optional<Value> coverDirectory) {
-    return startRequest(runtime, "readTags", {source, coverDirectory.value_or(Value())});
+  Promise readTags(jsi::Runtime& runtime, Value source, std::optional<std::string> coverDirectory) {
+    return startRequest(runtime, "readTags",
+                        {source, coverDirectory ? Value(*coverDirectory) : Value()});
   }
   Promise writeTags(jsi::Runtime& runtime, std::string path, Value changes) {
     return startRequest(runtime, "writeTags", {path, changes});

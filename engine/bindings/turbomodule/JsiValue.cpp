@@ -77,8 +77,8 @@ Value convertFromJsi(jsi::Runtime& runtime, const jsi::Value& value, int depth) 
 
 }  // namespace
 
-Value Bridging<Value>::fromJs(jsi::Runtime& runtime, const jsi::Value& value) {
-  return convertFromJsi(runtime, value, 0);
+Value Bridging<Value>::fromJs(jsi::Runtime& runtime, const jsi::Object& object) {
+  return convertFromJsi(runtime, jsi::Value(runtime, object), 0);
 }
 
 jsi::Value Bridging<Value>::toJs(jsi::Runtime& runtime, const Value& value) {

@@ -11,7 +11,7 @@ namespace facebook::react {
 template <>
 struct Bridging<undertone::Value> {
   // A function, a symbol, a bigint and anything deeper than kMaxValueDepth become null.
-  static undertone::Value fromJs(jsi::Runtime& runtime, const jsi::Value& value);
+  static undertone::Value fromJs(jsi::Runtime& runtime, const jsi::Object& object);
   static jsi::Value toJs(jsi::Runtime& runtime, const undertone::Value& value);
 };
 

@@ -52,14 +52,27 @@ export const phoneHttpTransport: HttpTransport = {
     request.open('GET', url);
     request.responseType = 'blob';
     request.withCredentials = false;
-    request.onreadystatechange = () => {
-      if (request.readyState === request.HEADERS_RECEIVED) {
-        // React Native sets `responseURL` only after it has dispatched this event.
-        void Promise.resolve().then(() => listener.onHead(getHead(request)));
+    // Not at HEADERS_RECEIVED: React Native sets `responseURL` only after that event.
+    let hasReportedHead = false;
+    function reportHead(): void {
+      if (!hasReportedHead) {
+        hasReportedHead = true;
+        listener.onHead(getHead(request));
+      }
+    }
+    request.onprogress = ({ loaded }) => {
+      // Android also reports the progress of a redirect's body, before the final response.
+      if (request.readyState >= request.HEADERS_RECEIVED) {
+        reportHead();
+        listener.onProgress(loaded);
       }
     };
-    request.onprogress = (event) => listener.onProgress(event.loaded);
-    request.onload = () => listener.onBody(getBody(request));
+    request.onload = () => {
+      // Read first, because the listener may abort the request, which clears its response.
+      const body = getBody(request);
+      reportHead();
+      listener.onBody(body);
+    };
     request.onerror = () => listener.onFailure('network request failed');
     request.ontimeout = () => listener.onFailure('network request timed out');
     request.send();
