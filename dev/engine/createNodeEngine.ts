@@ -19,7 +19,10 @@ export interface NodeEngine {
   dispose(): void;
 }
 
-interface AddonEngine extends Omit<NativeEngine, 'onEvent'>, Pick<NodeEngine, 'getUnderrunCount' | 'waitUntilIdle' | 'dispose'> {
+interface AddonEngine
+  extends
+    Omit<NativeEngine, 'onEvent'>,
+    Pick<NodeEngine, 'getUnderrunCount' | 'waitUntilIdle' | 'dispose'> {
   renderFrames(output: Float32Array): void;
 }
 

@@ -20,7 +20,10 @@ export interface EndpointRequest {
 
 function checkSize(sizeBytes: number, { maxBytes, errorCode }: SizeLimit): void {
   if (sizeBytes > maxBytes) {
-    throw new AppError(errorCode, `Response of ${sizeBytes} bytes exceeds the limit of ${maxBytes}`);
+    throw new AppError(
+      errorCode,
+      `Response of ${sizeBytes} bytes exceeds the limit of ${maxBytes}`,
+    );
   }
 }
 
