@@ -24,6 +24,7 @@ struct OutputProperties {
   int bitrateKbps = 0;
   // 0 for a lossy format.
   int bitsPerSample = 0;
+  bool isDithered = false;
 };
 
 // Keeps the source's sample rate and resolution where `format` allows it. A lossless format ignores

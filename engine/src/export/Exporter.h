@@ -35,7 +35,7 @@ struct ExportResult {
 // Receives increasing values from 0 to 1, at least 0.005 apart, on the thread of exportTrack.
 using ExportProgressCallback = std::function<void(double progress)>;
 
-// Any thread but the audio thread. Blocks until the file is complete and flushed to storage.
+// Any thread but the audio thread. Blocks until the file is complete.
 // Throws EngineError, with kCancelled soon after `isCancelled` is set. After a failure no output
 // remains, and a file that already existed at `outputPath` is untouched.
 ExportResult exportTrack(const ExportRequest& request, const std::atomic<bool>& isCancelled,
