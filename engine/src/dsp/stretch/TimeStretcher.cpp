@@ -1,49 +1,106 @@
 #include "dsp/stretch/TimeStretcher.h"
 
+#include <algorithm>
 #include <cmath>
 
+#include "dsp/LinearRamp.h"
+
 namespace undertone {
+namespace {
 
-TimeStretcher::TimeStretcher(int outputSampleRate) : outputSampleRate_(outputSampleRate) {}
+constexpr double kMinRate = 0.5;
+constexpr double kMaxRate = 2;
 
-void TimeStretcher::reset(int sourceSampleRate, double speed, double) noexcept {
+// A pitch this close to the speed's is plain resampling; templates round their pitch.
+constexpr double kResamplingToleranceSemitones = 0.01;
+
+Rates createRates(double speed, double pitchSemitones) {
+  speed = std::clamp(speed, kMinRate, kMaxRate);
+  if (std::abs(pitchSemitones - 12 * std::log2(speed)) <= kResamplingToleranceSemitones) {
+    return {speed, speed};
+  }
+  return {speed, std::clamp(std::exp2(pitchSemitones / 12), kMinRate, kMaxRate)};
+}
+
+}  // namespace
+
+TimeStretcher::TimeStretcher(int outputSampleRate)
+    : outputSampleRate_(outputSampleRate),
+      vocoder_(kMaxSourceSampleRate),
+      resampler_(kMaxRate * kMaxSourceSampleRate / outputSampleRate) {
+  reset(outputSampleRate, 1, 0);
+}
+
+void TimeStretcher::reset(int sourceSampleRate, double speed, double pitchSemitones) noexcept {
   sampleRateRatio_ = static_cast<double>(sourceSampleRate) / outputSampleRate_;
-  speed_ = speed;
-  sourcePosition_ = 0;
-  readFrameCount_ = 0;
-  previousFrame_ = nextFrame_ = {};
+  const Rates rates = createRates(speed, pitchSemitones);
+  ramp_.startRamp(rates, rates, 0);
+  vocoder_.reset(sourceSampleRate);
+  resampler_.reset(kMaxRate * sampleRateRatio_);
+  blockOffset_ = block_.size();
+  sourceStep_ = rates.speed * sampleRateRatio_;
+  blockPosition_ = -(blockOffset_ * sourceStep_);
+  lastStopPosition_ = 0;
 }
 
-void TimeStretcher::setRates(double speed, double, double) noexcept {
-  speed_ = speed;
+void TimeStretcher::setRates(double speed, double pitchSemitones, double fadeMs) noexcept {
+  const Rates target = createRates(speed, pitchSemitones);
+  if (target != ramp_.getTarget()) {
+    ramp_.startRamp(ramp_.getRates(), target, getRampFrameCount(fadeMs, outputSampleRate_));
+  }
 }
 
-void TimeStretcher::setRatesAtBoundary(double speed, double, double) noexcept {
-  speed_ = speed;
+void TimeStretcher::setRatesAtBoundary(double speed, double pitchSemitones,
+                                       double fadeMs) noexcept {
+  const Rates target = createRates(speed, pitchSemitones);
+  ramp_.startRamp({target.speed, ramp_.getRates().pitchRatio}, target,
+                  getRampFrameCount(fadeMs, outputSampleRate_));
+
+  // The part of the last frame that passed the boundary belongs to the new speed. Without this
+  // correction the rounding errors of many boundaries add up.
+  const double newStep = target.speed * sampleRateRatio_;
+  double position = getSourcePosition();
+  const double overshoot = position - lastStopPosition_;
+  if (overshoot > 0 && overshoot < sourceStep_) {
+    position = lastStopPosition_ + overshoot * newStep / sourceStep_;
+  }
+  sourceStep_ = newStep;
+  blockPosition_ = position - blockOffset_ * sourceStep_;
 }
 
 size_t TimeStretcher::renderFrames(FrameSource& source, std::span<StereoFrame> output,
                                    double stopPosition) noexcept {
   size_t frameCount = 0;
-  for (; frameCount < output.size() && sourcePosition_ < stopPosition; ++frameCount) {
-    const double frameIndex = std::floor(sourcePosition_);
-    while (readFrameCount_ < frameIndex + 2) {
-      previousFrame_ = nextFrame_;
-      nextFrame_ = {};
-      if (source.readFrames({&nextFrame_, 1}) == 0) {
-        break;
-      }
-      ++readFrameCount_;
+  while (frameCount < output.size() && getSourcePosition() < stopPosition) {
+    if (blockOffset_ == block_.size()) {
+      renderBlock(source);
     }
-    const auto fraction = static_cast<float>(sourcePosition_ - frameIndex);
-    output[frameCount] = previousFrame_ + (nextFrame_ - previousFrame_) * fraction;
-    sourcePosition_ += speed_ * sampleRateRatio_;
+    output[frameCount++] = block_[blockOffset_++];
   }
+  lastStopPosition_ = stopPosition;
   return frameCount;
 }
 
 size_t TimeStretcher::getRequiredFrameCount(size_t outputFrameCount) const noexcept {
-  return static_cast<size_t>(outputFrameCount * speed_ * sampleRateRatio_) + 3;
+  const double endPosition = getSourcePosition() + vocoder_.getMaxLookahead() +
+                             outputFrameCount * kMaxRate * sampleRateRatio_;
+  return static_cast<size_t>(std::max(endPosition - vocoder_.getReadFrameCount(), 0.0));
+}
+
+// The resampler sets the pitch. The vocoder stretches by whatever then keeps the audio at the
+// source position, which depends on the speed alone.
+void TimeStretcher::renderBlock(FrameSource& source) noexcept {
+  const Rates rates = ramp_.getRates();
+  ramp_.advanceFrames(static_cast<int>(block_.size()));
+  blockPosition_ = getSourcePosition();
+  blockOffset_ = 0;
+  sourceStep_ = rates.speed * sampleRateRatio_;
+
+  vocoder_.setSource(source);
+  vocoder_.setTimeMap({.outputPosition = resampler_.getInputPosition(),
+                       .sourcePosition = blockPosition_,
+                       .rate = rates.speed / rates.pitchRatio});
+  resampler_.renderBlock(vocoder_, rates.pitchRatio * sampleRateRatio_, block_);
 }
 
 }  // namespace undertone

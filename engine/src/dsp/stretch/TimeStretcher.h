@@ -1,22 +1,26 @@
 #pragma once
 
 #include <cstddef>
-#include <cstdint>
 #include <limits>
 #include <span>
 
 #include "core/StereoFrame.h"
 #include "dsp/stretch/FrameSource.h"
+#include "dsp/stretch/PhaseVocoder.h"
+#include "dsp/stretch/RateRamp.h"
+#include "dsp/stretch/Resampler.h"
 
 namespace undertone {
 
 // Changes speed and pitch independently, and converts the source's sample rate to the output's.
 // Positions are in source frames, counted from the first frame read after reset().
+// Speed is clamped to [0.5, 2] and pitch to 12 semitones either way.
 // Only the constructor allocates. All other methods belong to one thread, such as the audio thread.
 class TimeStretcher {
  public:
   // Upper bound of the source audio that is read ahead of getSourcePosition().
   static constexpr double kMaxLookaheadSeconds = 0.75;
+  static constexpr int kMaxSourceSampleRate = 384000;
 
   explicit TimeStretcher(int outputSampleRate);
 
@@ -37,19 +41,28 @@ class TimeStretcher {
                       double stopPosition = std::numeric_limits<double>::infinity()) noexcept;
 
   // Returns the source position of the next output frame.
-  double getSourcePosition() const noexcept { return sourcePosition_; }
+  double getSourcePosition() const noexcept { return blockPosition_ + blockOffset_ * sourceStep_; }
 
   // Returns an upper bound of the frames that rendering `outputFrameCount` frames reads next.
   size_t getRequiredFrameCount(size_t outputFrameCount) const noexcept;
 
  private:
+  void renderBlock(FrameSource& source) noexcept;
+
   int outputSampleRate_;
+  // Source frames per output frame at a speed of 1.
   double sampleRateRatio_ = 1;
-  double speed_ = 1;
-  double sourcePosition_ = 0;
-  int64_t readFrameCount_ = 0;
-  StereoFrame previousFrame_;
-  StereoFrame nextFrame_;
+  RateRamp ramp_;
+  PhaseVocoder vocoder_;
+  Resampler resampler_;
+
+  // Rendering in blocks of one size makes the output independent of the caller's sizes.
+  Resampler::Block block_;
+  size_t blockOffset_ = 0;
+  // The source position is that of `block_`'s first frame plus `sourceStep_` per frame.
+  double blockPosition_ = 0;
+  double sourceStep_ = 1;
+  double lastStopPosition_ = 0;
 };
 
 }  // namespace undertone

@@ -1,0 +1,114 @@
+#include "dsp/stretch/SincKernel.h"
+
+#include <algorithm>
+#include <cmath>
+#include <numbers>
+
+#include "dsp/stretch/Float4.h"
+#include "dsp/stretch/KaiserWindow.h"
+
+namespace undertone {
+namespace {
+
+// 90 dB of stopband attenuation, with a transition band 12% of the sample rate wide.
+constexpr int kZeroCrossingCount = 24;
+constexpr double kKaiserBeta = 9;
+
+constexpr int kPrototypeResolution = 256;
+constexpr int kMaxPhaseCount = 128;
+constexpr int kTapsPerIteration = 8;
+
+// Relative to the output's Nyquist frequency. What still aliases lands above 94% of it.
+constexpr double kDecimationCutoff = 0.94;
+// A step this close to 1 moves nothing audible past the Nyquist frequency.
+constexpr double kMaxInterpolationStep = 1.001;
+// The scale is quantized so that a pitch ramp rebuilds the table only this often.
+constexpr double kScalesPerOctave = 36;
+
+double getScale(double step) {
+  if (step <= kMaxInterpolationStep) {
+    return 1;
+  }
+  const double octaves = std::log2(step / kDecimationCutoff);
+  return std::exp2(std::round(octaves * kScalesPerOctave) / kScalesPerOctave);
+}
+
+std::vector<float> createPrototype() {
+  constexpr int kLength = kZeroCrossingCount * kPrototypeResolution;
+  // The two trailing zeros are what an offset beyond the kernel's end interpolates between.
+  std::vector<float> prototype(kLength + 2);
+  prototype[0] = 1;
+  for (int index = 1; index < kLength; ++index) {
+    const double angle = std::numbers::pi * index / kPrototypeResolution;
+    const double window = evaluateKaiserWindow(static_cast<double>(index) / kLength, kKaiserBeta);
+    prototype[index] = static_cast<float>(window * std::sin(angle) / angle);
+  }
+  return prototype;
+}
+
+}  // namespace
+
+SincKernel::SincKernel(double maxStep) : prototype_(createPrototype()) {
+  // The phase count falls as the tap count rises; rounding adds at most two rows and one iteration.
+  table_.resize(kMaxPhaseCount * (getTapCount(1) + kTapsPerIteration) + 2 * getTapCount(maxStep));
+  setStep(1);
+}
+
+int SincKernel::getTapCount(double step) {
+  const double width = 2 * kZeroCrossingCount * getScale(step);
+  return kTapsPerIteration * static_cast<int>(std::ceil(width / kTapsPerIteration));
+}
+
+void SincKernel::setStep(double step) noexcept {
+  const double scale = getScale(step);
+  if (scale == scale_) {
+    return;
+  }
+  scale_ = scale;
+  tapCount_ = getTapCount(step);
+  phaseCount_ = static_cast<int>(std::ceil(kMaxPhaseCount / scale));
+  buildTable();
+}
+
+void SincKernel::buildTable() noexcept {
+  constexpr float kEndPosition = kZeroCrossingCount * kPrototypeResolution;
+  const auto gain = static_cast<float>(1 / scale_);
+  for (int phase = 0; phase <= phaseCount_; ++phase) {
+    const float fraction = static_cast<float>(phase) / static_cast<float>(phaseCount_);
+    for (int tap = 0; tap < tapCount_; ++tap) {
+      const float offset = static_cast<float>(tap + 1 - tapCount_ / 2) - fraction;
+      const float position = std::min(std::abs(offset) * gain * kPrototypeResolution, kEndPosition);
+      const auto index = static_cast<int>(position);
+      const float slope = prototype_[index + 1] - prototype_[index];
+      table_[phase * tapCount_ + tap] =
+          gain * (prototype_[index] + slope * (position - static_cast<float>(index)));
+    }
+  }
+}
+
+StereoFrame SincKernel::interpolateFrame(const float* left, const float* right,
+                                         float fraction) const noexcept {
+  const float phasePosition = fraction * static_cast<float>(phaseCount_);
+  const int phase = std::min(static_cast<int>(phasePosition), phaseCount_ - 1);
+  const float nextRowWeight = phasePosition - static_cast<float>(phase);
+  const float* row = &table_[phase * tapCount_];
+  const float* nextRow = row + tapCount_;
+  left += 1 - tapCount_ / 2;
+  right += 1 - tapCount_ / 2;
+
+  const auto getCoefficients = [&](int tap) {
+    const Float4 coefficients = loadFloat4(row + tap);
+    return coefficients + (loadFloat4(nextRow + tap) - coefficients) * nextRowWeight;
+  };
+  Float4 leftSum{};
+  Float4 rightSum{};
+  for (int tap = 0; tap < tapCount_; tap += kTapsPerIteration) {
+    const Float4 first = getCoefficients(tap);
+    const Float4 second = getCoefficients(tap + 4);
+    leftSum += loadFloat4(left + tap) * first + loadFloat4(left + tap + 4) * second;
+    rightSum += loadFloat4(right + tap) * first + loadFloat4(right + tap + 4) * second;
+  }
+  return {sumLanes(leftSum), sumLanes(rightSum)};
+}
+
+}  // namespace undertone
