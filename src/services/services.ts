@@ -1,5 +1,6 @@
 import type { AmbientFetcher } from './ambientFetcher/ambientFetcher';
 import type { AudioEngine } from './audioEngine/audioEngine';
+import type { BackgroundTask } from './backgroundTask/backgroundTask';
 import type { Connectivity } from './connectivity/connectivity';
 import type { CoverSource } from './coverSource/coverSource';
 import type { FileSharing } from './fileSharing/fileSharing';
@@ -15,6 +16,7 @@ import type { Sqlite } from './sqlite/sqlite';
 export interface Services {
   ambientFetcher: AmbientFetcher;
   audioEngine: AudioEngine;
+  backgroundTask: BackgroundTask;
   connectivity: Connectivity;
   coverSource: CoverSource;
   fileSharing: FileSharing;

@@ -1,0 +1,21 @@
+interface TimedSpan {
+  startMs: number;
+  endMs: number;
+  isSkip: boolean;
+  effect: { speed: number };
+}
+
+/** Returns the sum, over the spans that are not skipped, of span length ÷ that span's speed. */
+export function getPlayLengthMs(
+  durationMs: number,
+  settings: { effect: { speed: number }; segments: TimedSpan[] },
+): number {
+  let uncoveredMs = durationMs;
+  let segmentsLengthMs = 0;
+  for (const segment of settings.segments) {
+    const spanMs = segment.endMs - segment.startMs;
+    uncoveredMs -= spanMs;
+    segmentsLengthMs += segment.isSkip ? 0 : spanMs / segment.effect.speed;
+  }
+  return segmentsLengthMs + Math.max(uncoveredMs, 0) / settings.effect.speed;
+}

@@ -1,0 +1,272 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import { AppError, getErrorCode } from '@/domain/errors';
+import {
+  EMPTY_QUEUE,
+  getAutomaticFollowingIds,
+  getFollowingIds,
+  getPrecedingIds,
+  type Queue,
+} from '@/domain/queue';
+import type {
+  AudioEngine,
+  EndedEvent,
+  FileSource,
+  TrackSettings,
+} from '@/services/audioEngine/audioEngine';
+import { createEmitter } from '@/services/subscription';
+
+import { createEngineTracks } from './engineTracks';
+
+/** Past this position, Previous restarts the track. */
+const RESTART_THRESHOLD_MS = 3000;
+
+/** What the player needs to know about the library. */
+export interface TrackCatalog {
+  openTrackFile(trackId: string): Promise<FileSource>;
+  getTrackSettings(trackId: string): TrackSettings;
+  /** False for a track that is known to be missing, and for a wholly skipped one. */
+  isTrackPlayable(trackId: string): boolean;
+  getCrossfadeMs(): number;
+}
+
+export interface PlaybackState {
+  queue: Queue;
+  isPlaying: boolean;
+  /** The current track's settings as they are heard, previews included. */
+  settings: TrackSettings | null;
+}
+
+export type Player = ReturnType<typeof createPlayer>;
+
+/** Plays a queue on the engine, and keeps the next track loaded for a gapless transition. */
+export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
+  const playback = createStore<PlaybackState>(() => ({
+    queue: EMPTY_QUEUE,
+    isPlaying: false,
+    settings: null,
+  }));
+  // A store of its own, so that a position event reaches only the components that show it.
+  const position = createStore(() => ({ positionMs: 0 }));
+  const errors = createEmitter<unknown>();
+  const engineTracks = createEngineTracks(engine);
+  const previews = new Map<string, Partial<TrackSettings>>();
+  // Loads run one at a time, so that each sees the queue that the previous one left.
+  const runExclusive = pLimit(1);
+
+  const getQueue = () => playback.getState().queue;
+
+  function getAudibleSettings(trackId: string): TrackSettings {
+    return Object.assign({}, catalog.getTrackSettings(trackId), ...previews.values());
+  }
+
+  function applyCurrentSettings() {
+    const { currentId } = getQueue();
+    const settings = currentId === null ? null : getAudibleSettings(currentId);
+    if (settings && engineTracks.getCurrent()?.trackId === currentId) {
+      engineTracks.applySettings(settings, catalog.getCrossfadeMs());
+    }
+    playback.setState({ settings });
+  }
+
+  async function loadNextTrack() {
+    if (!engineTracks.getCurrent()) {
+      return;
+    }
+    for (const trackId of getAutomaticFollowingIds(getQueue())) {
+      if (!catalog.isTrackPlayable(trackId)) {
+        continue;
+      }
+      const settings = catalog.getTrackSettings(trackId);
+      try {
+        if (!engineTracks.isNext(trackId, settings)) {
+          await engineTracks.loadNext(trackId, await catalog.openTrackFile(trackId), settings);
+        }
+        return;
+      } catch {
+        // An unreadable track is passed over; tapping it reports the cause.
+      }
+    }
+    await engineTracks.clearNext();
+  }
+
+  /** Brings the engine up to date after a change of the queue or of anything in the catalog. */
+  function synchronizeEngine() {
+    applyCurrentSettings();
+    runExclusive(loadNextTrack).catch(errors.emit);
+  }
+
+  /** A file that cannot be opened leaves the playing track and the queue as they are. */
+  async function loadTrack(trackId: string, createQueue: () => Queue, positionMs = 0) {
+    const source = await catalog.openTrackFile(trackId);
+    const settings = getAudibleSettings(trackId);
+    position.setState({ positionMs });
+    playback.setState({ queue: { ...createQueue(), currentId: trackId }, settings });
+    await engineTracks.loadCurrent(trackId, source, settings, positionMs);
+    if (playback.getState().isPlaying) {
+      engine.startPlayback();
+    }
+    synchronizeEngine();
+  }
+
+  /** Resolves to false when none of `trackIds` could be loaded. */
+  async function loadFirstPlayable(trackIds: string[]): Promise<boolean> {
+    for (const trackId of trackIds.filter(catalog.isTrackPlayable)) {
+      try {
+        await loadTrack(trackId, getQueue);
+        return true;
+      } catch (error) {
+        if (getErrorCode(error) !== 'FILE_NOT_FOUND') {
+          errors.emit(error);
+        }
+      }
+    }
+    return false;
+  }
+
+  function pausePlayback() {
+    playback.setState({ isPlaying: false });
+    engine.pausePlayback();
+  }
+
+  function seekTo(positionMs: number) {
+    position.setState({ positionMs });
+    if (engineTracks.getCurrent()) {
+      engine.seek(positionMs);
+    }
+  }
+
+  async function advanceOrStop(trackIds: string[]) {
+    if (!(await loadFirstPlayable(trackIds))) {
+      pausePlayback();
+      seekTo(0);
+    }
+  }
+
+  /** Runs `load` with playback requested, and restores the previous state when it fails. */
+  async function loadPlaying(load: () => Promise<void>) {
+    const wasPlaying = playback.getState().isPlaying;
+    playback.setState({ isPlaying: true });
+    try {
+      await runExclusive(load);
+    } catch (error) {
+      if (!wasPlaying || !engineTracks.getCurrent()) {
+        pausePlayback();
+      }
+      throw error;
+    }
+  }
+
+  function handleEnded({ playbackId, nextPlaybackId }: EndedEvent) {
+    const isCurrent = () => playbackId === engineTracks.getCurrent()?.playbackId;
+    if (!isCurrent()) {
+      return;
+    }
+    if (nextPlaybackId === null) {
+      runExclusive(async () => {
+        if (isCurrent()) {
+          await advanceOrStop(getAutomaticFollowingIds(getQueue()));
+        }
+      }).catch(errors.emit);
+      return;
+    }
+    const currentId = engineTracks.advanceTo(nextPlaybackId)?.trackId ?? null;
+    position.setState({ positionMs: 0 });
+    playback.setState({ queue: { ...getQueue(), currentId } });
+    synchronizeEngine();
+  }
+
+  engine.onEnded(handleEnded);
+  engine.onSleepTimerExpired(() => playback.setState({ isPlaying: false }));
+  engine.onPosition(({ playbackId, positionMs }) => {
+    if (playbackId === engineTracks.getCurrent()?.playbackId) {
+      position.setState({ positionMs });
+    }
+  });
+  engine.onError(({ code, message, playbackId }) => {
+    if (playbackId === engineTracks.getCurrent()?.playbackId) {
+      pausePlayback();
+      engineTracks.unloadTracks();
+    } else if (code === 'OUTPUT_FAILED') {
+      pausePlayback();
+    }
+    errors.emit(new AppError(code, message));
+  });
+
+  return {
+    playback,
+    position,
+    /** Failures that no caller awaits. */
+    onError: errors.subscribe,
+    synchronizeEngine,
+    pausePlayback,
+    seekTo,
+
+    /** Replaces the queue and plays `trackId` from its start. */
+    playTrack: (trackId: string, queue: Queue) =>
+      loadPlaying(() => loadTrack(trackId, () => queue)),
+
+    /** Replaces the queue and loads `trackId`, paused. */
+    async cueTrack(trackId: string, queue: Queue, positionMs: number) {
+      pausePlayback();
+      await runExclusive(() => loadTrack(trackId, () => queue, positionMs));
+    },
+
+    async startPlayback() {
+      const { currentId } = getQueue();
+      if (engineTracks.getCurrent()) {
+        playback.setState({ isPlaying: true });
+        engine.startPlayback();
+      } else if (currentId !== null) {
+        await loadPlaying(() => loadTrack(currentId, getQueue, position.getState().positionMs));
+      }
+    },
+
+    skipToNext: () => runExclusive(() => advanceOrStop(getFollowingIds(getQueue()))),
+
+    skipToPrevious: () =>
+      runExclusive(async () => {
+        const shouldRestart = position.getState().positionMs > RESTART_THRESHOLD_MS;
+        if (shouldRestart || !(await loadFirstPlayable(getPrecedingIds(getQueue())))) {
+          seekTo(0);
+        }
+      }),
+
+    /** When `update` removes the current track, playback moves on to the one that followed it. */
+    updateQueue: (update: (queue: Queue) => Queue) =>
+      runExclusive(async () => {
+        const followingIds = getFollowingIds(getQueue());
+        const queue = update(getQueue());
+        if (queue.currentId === null && getQueue().currentId !== null) {
+          const remainingIds = new Set(queue.trackIds);
+          if (await loadFirstPlayable(followingIds.filter((id) => remainingIds.has(id)))) {
+            playback.setState({ queue: { ...queue, currentId: getQueue().currentId } });
+          } else {
+            engineTracks.unloadTracks();
+            const emptyQueue = { ...EMPTY_QUEUE, repeatMode: queue.repeatMode };
+            playback.setState({ queue: emptyQueue, isPlaying: false });
+          }
+        } else {
+          playback.setState({ queue });
+        }
+        synchronizeEngine();
+      }),
+
+    /** Makes the current track sound with unsaved `settings`, until called again with null. */
+    setPreview(previewId: string, settings: Partial<TrackSettings> | null) {
+      if (settings) {
+        previews.set(previewId, settings);
+      } else {
+        previews.delete(previewId);
+      }
+      applyCurrentSettings();
+    },
+
+    /** Continues, without interruption, from the byte-identical file that the catalog now opens. */
+    reopenTrack: (trackId: string) =>
+      runExclusive(() =>
+        engineTracks.replaceSources(trackId, () => catalog.openTrackFile(trackId)),
+      ),
+  };
+}

@@ -1,0 +1,32 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { getErrorMessage } from '@/domain/errorMessages';
+
+export interface Toast {
+  id: number;
+  message: string;
+  isError: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+export interface ToastState {
+  toast: Toast | null;
+  showToast(message: string, action?: Toast['action']): void;
+  /** Shows the user's text for any thrown value; pass it to `catch`. */
+  showError(error: unknown): void;
+  dismissToast(): void;
+}
+
+export type ToastStore = StoreApi<ToastState>;
+
+export function createToastStore(): ToastStore {
+  let lastId = 0;
+  return createStore<ToastState>((set) => ({
+    toast: null,
+    showToast: (message, action) =>
+      set({ toast: { id: ++lastId, message, isError: false, action } }),
+    showError: (error) =>
+      set({ toast: { id: ++lastId, message: getErrorMessage(error), isError: true } }),
+    dismissToast: () => set({ toast: null }),
+  }));
+}
