@@ -1,0 +1,87 @@
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { DARK_THEME, IMMERSIVE_THEME, ThemeContext, useTheme } from '@/theme/theme';
+import { ENTER_DURATION_MS, EXIT_DURATION_MS } from '@/theme/tokens';
+
+import { ToastHost } from './ToastHost';
+
+export interface OverlayProps {
+  isOpen: boolean;
+  /** The user asked to close it: by the scrim, the back button or a drag. */
+  onClose(): void;
+  /** The overlay is gone. iOS can present another modal only from here on. */
+  onClosed?(): void;
+}
+
+interface OverlayContentProps extends OverlayProps {
+  /** `visibility` runs from 0 to 1 while entering, and back while leaving. */
+  renderContent(visibility: SharedValue<number>): ReactNode;
+}
+
+/** The modal layer under sheets and dialogs. It stays mounted until it has animated out. */
+export function Overlay({ isOpen, onClose, onClosed, renderContent }: OverlayContentProps) {
+  const screenTheme = useTheme();
+  const theme = screenTheme === IMMERSIVE_THEME ? DARK_THEME : screenTheme;
+  const visibility = useSharedValue(0);
+  const [isMounted, setIsMounted] = useState(isOpen);
+  if (isOpen && !isMounted) {
+    setIsMounted(true);
+  }
+
+  const finishClosing = useEffectEvent(() => {
+    setIsMounted(false);
+    requestAnimationFrame(() => onClosed?.());
+  });
+
+  useEffect(() => {
+    const duration = isOpen ? ENTER_DURATION_MS : EXIT_DURATION_MS;
+    visibility.set(withTiming(isOpen ? 1 : 0, { duration }));
+    if (isMounted && !isOpen) {
+      const timeout = setTimeout(() => finishClosing(), duration);
+      return () => clearTimeout(timeout);
+    }
+    return undefined;
+  }, [isOpen, isMounted, visibility]);
+
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
+
+  if (!isMounted) {
+    return null;
+  }
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <ThemeContext value={theme}>
+        <GestureHandlerRootView style={styles.fill}>
+          <Animated.View
+            style={[StyleSheet.absoluteFill, { backgroundColor: theme.colors.scrim }, scrimStyle]}
+          />
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <View style={[styles.fill, !isOpen && styles.leaving]}>
+              <Pressable
+                role="button"
+                aria-label="Dismiss"
+                onPress={onClose}
+                style={StyleSheet.absoluteFill}
+              />
+              {renderContent(visibility)}
+            </View>
+          </KeyboardAvoidingView>
+          <ToastHost />
+        </GestureHandlerRootView>
+      </ThemeContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  leaving: { pointerEvents: 'none' },
+});

@@ -1,0 +1,9 @@
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+
+export function ExportsScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Exports" />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import FolderLock from 'lucide-react-native/icons/folder-lock';
+import Music from 'lucide-react-native/icons/music';
+import Plus from 'lucide-react-native/icons/plus';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { useStores } from '@/hooks/useStores';
+import { useToasts } from '@/hooks/useToasts';
+
+import { PERMISSION_TEXT } from './PermissionDialog';
+
+export function EmptyLibrary({ onImport }: { onImport(kind: 'files' | 'directory'): void }) {
+  const { isPermissionDenied, progress, openSystemSettings } = useStore(useStores().imports);
+  const { showError } = useToasts();
+
+  if (progress) {
+    return <SkeletonRows />;
+  }
+  if (isPermissionDenied) {
+    return (
+      <EmptyState icon={FolderLock} {...PERMISSION_TEXT}>
+        <Button
+          label="Open settings"
+          variant="solid"
+          onPress={() => openSystemSettings().catch(showError)}
+        />
+        <Button label="Try again" variant="ghost" onPress={() => onImport('files')} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon={Music}
+      title="No music yet"
+      message="Add songs from this device, then slow them down, speed them up or put them in a concert hall."
+    >
+      <Button label="Add music" icon={Plus} variant="solid" onPress={() => onImport('files')} />
+      <Button label="Add folder" variant="ghost" onPress={() => onImport('directory')} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,141 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useCallback, useEffect, useState } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { EffectChipRow } from '@/components/EffectChipRow';
+import { TrackMenu } from '@/components/TrackMenu';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import type { Track } from '@/domain/track';
+import { useDismissDrag } from '@/hooks/useDismissDrag';
+import { useStores } from '@/hooks/useStores';
+import { useToasts } from '@/hooks/useToasts';
+import { useCurrentTrack } from '@/hooks/useTrack';
+import type { ScreenProps } from '@/navigation/routes';
+import { IMMERSIVE_THEME, ThemeContext } from '@/theme/theme';
+import { PAGE_PADDING } from '@/theme/tokens';
+
+import { AmbientButtons } from './AmbientButtons';
+import { Backdrop } from './Backdrop';
+import { BalanceControl } from './BalanceControl';
+import { SeekBar } from './SeekBar';
+import { TrackCard } from './TrackCard';
+import { Transport } from './Transport';
+
+function Header({ track, onClose }: { track: Track; onClose(): void }) {
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // The menu stays about this track when playback moves on under it.
+  const [menuTrack, setMenuTrack] = useState(track);
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ChevronDown} label="Close Now Playing" size="transport" onPress={onClose} />
+      <AppText role="heading" size={13} weight={600} color="secondaryText">
+        Now Playing
+      </AppText>
+      <IconButton
+        icon={Ellipsis}
+        label="More"
+        onPress={() => {
+          setMenuTrack(track);
+          setIsMenuOpen(true);
+        }}
+      />
+      <TrackMenu track={menuTrack} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+    </View>
+  );
+}
+
+function Controls({ track }: { track: Track }) {
+  const navigation = useNavigation();
+  const { playerActions } = useStores();
+  const { showError } = useToasts();
+  return (
+    <>
+      <View style={styles.transport}>
+        <SeekBar track={track} />
+        <Transport />
+      </View>
+      <EffectChipRow
+        selectedId={track.activeEffectId}
+        onSelect={(effectId) => playerActions.selectEffect(effectId).catch(showError)}
+      />
+      <View style={styles.padded}>
+        <BalanceControl />
+        <View style={styles.shortcuts}>
+          <Button
+            label="Filter Editor"
+            icon={SlidersHorizontal}
+            size="small"
+            variant="neutral"
+            onPress={() => navigation.navigate('FilterEditor')}
+            style={styles.shortcut}
+          />
+          <AmbientButtons />
+        </View>
+      </View>
+    </>
+  );
+}
+
+export function NowPlayingScreen({ navigation }: ScreenProps<'NowPlaying'>) {
+  const track = useCurrentTrack();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const closeScreen = useCallback(() => navigation.goBack(), [navigation]);
+  const { gesture, dragOffset } = useDismissDrag(closeScreen);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const hasQueue = useStore(useStores().player.playback, ({ queue }) => queue.currentId !== null);
+
+  useEffect(() => {
+    if (isFocused && !hasQueue) {
+      closeScreen();
+    }
+  }, [isFocused, hasQueue, closeScreen]);
+
+  const safeArea = { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, 12) };
+  return (
+    <ThemeContext value={IMMERSIVE_THEME}>
+      <View style={styles.page}>
+        {isFocused && <StatusBar barStyle="light-content" />}
+        <Backdrop coverFileName={track?.coverUri ?? null} />
+        {track && (
+          <Animated.View style={[styles.fill, safeArea, dragStyle]}>
+            <GestureDetector gesture={gesture}>
+              <View collapsable={false} style={styles.fill}>
+                <Header track={track} onClose={closeScreen} />
+                <View style={[styles.fill, styles.padded]}>
+                  <TrackCard track={track} />
+                </View>
+              </View>
+            </GestureDetector>
+            <Controls track={track} />
+          </Animated.View>
+        )}
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden', backgroundColor: IMMERSIVE_THEME.colors.page },
+  fill: { flex: 1 },
+  padded: { paddingHorizontal: PAGE_PADDING },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: 6,
+    paddingRight: 10,
+  },
+  transport: { gap: 4, paddingHorizontal: PAGE_PADDING, paddingBottom: 6 },
+  shortcuts: { flexDirection: 'row', gap: 8, marginTop: 2 },
+  shortcut: { flexGrow: 1, flexShrink: 1, minHeight: 44 },
+});
