@@ -16,7 +16,7 @@ std::string getFileChecksum(const File& file);
 // Hashes every audio packet; tags do not affect the result.
 std::string getAudioChecksum(const SharedFile& file);
 
-// Hashes the length and the first audio packets; tags do not affect the result.
+// Hashes the length and two short excerpts of the audio packets; tags do not affect the result.
 std::string getAudioFingerprint(const SharedFile& file, int64_t frameCount);
 
 }  // namespace undertone

@@ -3,97 +3,219 @@
 #include <algorithm>
 
 namespace undertone {
+namespace {
 
-Decoder::Decoder(SharedFile file)
-    : file_(std::move(file)),
-      demuxer_(std::make_unique<Demuxer>(file_)),
-      frame_(adoptFfmpegObject(av_frame_alloc())) {
-  const AVStream& stream = demuxer_->getStream();
-  const AVCodec* codec = avcodec_find_decoder(stream.codecpar->codec_id);
-  codec_ = adoptFfmpegObject(avcodec_alloc_context3(codec));
-  avcodec_parameters_to_context(codec_.get(), stream.codecpar);
-  codec_->pkt_timebase = stream.time_base;
-  checkFfmpegResult(avcodec_open2(codec_.get(), codec, nullptr), ErrorCode::kUnsupportedFormat,
-                    "avcodec_open2");
-  if (!decodeFrame()) {
-    throw EngineError(ErrorCode::kDecodeFailed, "The file has no decodable audio frame");
+// A jump of the timestamps within these bounds is lost packets, and is filled with silence so that
+// later frames keep their index.
+constexpr int64_t kMinGapFrameCount = 512;
+constexpr int64_t kMaxGapFrameCount = 1 << 20;
+
+// A seek that lands after its target starts over this much earlier, and again with a multiple.
+constexpr int64_t kSeekRetryMs = 2000;
+constexpr int64_t kSeekRetryFactor = 4;
+
+constexpr int64_t kTailDurationMs = 4000;
+
+constexpr AVRational kMillisecond = {1, 1000};
+
+void checkDurationLimit(int64_t duration, AVRational timeBase) {
+  if (av_compare_ts(duration, timeBase, kMaxTrackDurationMs, kMillisecond) > 0) {
+    throw EngineError(ErrorCode::kTrackTooLong,
+                      "durationMs " +
+                          std::to_string(av_rescale_q(duration, timeBase, kMillisecond)) +
+                          " exceeds the limit of " + std::to_string(kMaxTrackDurationMs));
   }
-  properties_ = {demuxer_->getFileFormat(), frame_->sample_rate, frame_->ch_layout.nb_channels, {}};
-  if (codec_->bits_per_raw_sample > 0) {
-    properties_.bitsPerSample = codec_->bits_per_raw_sample;
+}
+
+std::optional<int64_t> readLastTimestamp(Demuxer& demuxer) {
+  std::optional<int64_t> timestamp;
+  while (const AVPacket* packet = demuxer.readPacket()) {
+    if (packet->pts != AV_NOPTS_VALUE) {
+      timestamp = packet->pts;
+    }
   }
-  originTimestamp_ = frame_->pts;
-  converter_.emplace(frame_->sample_rate);
-  converter_->convertFrame(*frame_, buffer_);
+  return timestamp;
+}
+
+}  // namespace
+
+Decoder::Decoder(SharedFile file) : Decoder(std::move(file), nullptr) {}
+
+Decoder::Decoder(SharedFile file, std::shared_ptr<SeekIndex> seekIndex)
+    : file_(std::move(file)), seekIndex_(std::move(seekIndex)) {
+  const AVFrame& firstFrame = openStream();
+  const Container& container = demuxer_->getContainer();
+  properties_ = {container.getFileFormat(), firstFrame.sample_rate,
+                 firstFrame.ch_layout.nb_channels, codec_->getBitsPerSample()};
+  checkAudioLimits(properties_.channelCount, properties_.sampleRate);
+  timeBase_ = demuxer_->getTimeBase();
+
+  if (const auto duration = demuxer_->getDeclaredDuration()) {
+    checkDurationLimit(*duration, timeBase_);
+    const int64_t frameCount = av_rescale_q(*duration, timeBase_, {1, getSampleRate()});
+    if (demuxer_->hasPadding()) {
+      endPosition_ = frameCount;
+    }
+    if (demuxer_->isDurationVerified()) {
+      frameCount_ = frameCount;
+    }
+  }
+
+  // A raw stream's encoder delay has negative timestamps. Elsewhere FFmpeg has already removed it.
+  if (container.isRawStream()) {
+    seekIndex_ = seekIndex_ ? seekIndex_ : std::make_shared<SeekIndex>(file_);
+    originTimestamp_ = std::max<int64_t>(firstFrame.pts, 0);
+  } else if (firstFrame.pts != AV_NOPTS_VALUE) {
+    originTimestamp_ = firstFrame.pts;
+  }
+  converter_.emplace(getSampleRate());
+  restartBufferAt(firstFrame);
 }
 
 std::unique_ptr<Decoder> Decoder::createSibling() const {
-  return std::make_unique<Decoder>(file_);
+  return std::unique_ptr<Decoder>(new Decoder(file_, seekIndex_));
 }
 
 int64_t Decoder::measureFrameCount() {
-  Decoder decoder(file_);
-  int64_t frameCount = 0;
-  do {
-    frameCount += decoder.frame_->nb_samples;
-  } while (decoder.decodeFrame());
-  return frameCount;
+  if (!frameCount_) {
+    const auto sibling = createSibling();
+    const int64_t lastPacketIndex = convertToFrameIndex(sibling->findLastPacketTimestamp());
+    checkDurationLimit(lastPacketIndex, {1, getSampleRate()});
+    sibling->seekStream(lastPacketIndex);
+    while (sibling->fillBuffer()) {
+    }
+    frameCount_ = std::clamp<int64_t>(sibling->getBufferEnd(), 0, endPosition_);
+  }
+  return *frameCount_;
 }
 
 size_t Decoder::readFrames(std::span<StereoFrame> output) {
   size_t totalCount = 0;
-  while (totalCount < output.size() && (bufferOffset_ < buffer_.size() || fillBuffer())) {
-    const size_t count = std::min(output.size() - totalCount, buffer_.size() - bufferOffset_);
-    std::copy_n(buffer_.begin() + bufferOffset_, count, output.begin() + totalCount);
-    bufferOffset_ += count;
+  while (totalCount < output.size() && position_ < endPosition_) {
+    const int64_t availableCount = std::min(getBufferEnd(), endPosition_) - position_;
+    if (availableCount <= 0) {
+      if (!fillBuffer()) {
+        break;
+      }
+      continue;
+    }
+    const size_t count = std::min<size_t>(output.size() - totalCount, availableCount);
+    std::copy_n(buffer_.begin() + (position_ - bufferPosition_), count,
+                output.begin() + totalCount);
+    position_ += count;
     totalCount += count;
   }
-  position_ += totalCount;
   return totalCount;
 }
 
 void Decoder::seekToFrame(int64_t frameIndex) {
-  const AVRational timeBase = demuxer_->getStream().time_base;
-  const AVRational framePeriod = {1, getSampleRate()};
-  const int64_t startIndex = frameIndex - getSampleRate() / 5;
-  if (startIndex <= 0 || !demuxer_->seekToTimestamp(
-                             originTimestamp_ + av_rescale_q(startIndex, framePeriod, timeBase))) {
-    demuxer_ = std::make_unique<Demuxer>(file_);
-  }
-  avcodec_flush_buffers(codec_.get());
-  position_ = frameIndex;
-  while (fillBuffer()) {
-    const int64_t offset =
-        frameIndex - av_rescale_q(frame_->pts - originTimestamp_, timeBase, framePeriod);
-    if (offset < std::ssize(buffer_)) {
-      bufferOffset_ = std::max<int64_t>(offset, 0);
-      return;
-    }
+  const int64_t maxFrameIndex = convertMsToFrames(kMaxTrackDurationMs);
+  position_ = std::clamp<int64_t>(frameIndex, 0, maxFrameIndex);
+  const bool isBuffered = position_ >= bufferPosition_ && position_ <= getBufferEnd();
+  if (!isBuffered) {
+    seekStream(position_);
   }
 }
 
 bool Decoder::extendSeekIndex() {
+  return seekIndex_ && seekIndex_->scanNextPackets();
+}
+
+// Returns the first frame.
+const AVFrame& Decoder::openStream() {
+  demuxer_.emplace(file_);
+  codec_.emplace(*demuxer_);
+  const AVFrame* frame = codec_->decodeFrame(*demuxer_);
+  if (frame == nullptr) {
+    throw EngineError(ErrorCode::kDecodeFailed, "The file has no decodable audio frame");
+  }
+  return *frame;
+}
+
+// Leaves the buffer at or before `frameIndex`; readFrames decodes the rest of the way.
+void Decoder::seekStream(int64_t frameIndex) {
+  const int64_t preRollIndex = frameIndex - convertMsToFrames(codec_->getPreRollMs());
+  for (int64_t margin = 0; preRollIndex - margin > 0;
+       margin = std::max(margin * kSeekRetryFactor, convertMsToFrames(kSeekRetryMs))) {
+    if (startDecodingAt(preRollIndex - margin) && bufferPosition_ <= frameIndex) {
+      return;
+    }
+  }
+  // Only a new demuxer and codec are certain to remove the encoder delay again.
+  restartBufferAt(openStream());
+}
+
+// Loads the first frame from about `frameIndex` whose timestamp is known, or returns false.
+bool Decoder::startDecodingAt(int64_t frameIndex) {
+  const int64_t timestamp = convertToTimestamp(frameIndex);
+  if (!seekDemuxer(timestamp)) {
+    return false;
+  }
+  codec_->restartAt(timestamp);
+  while (const AVFrame* frame = codec_->decodeFrame(*demuxer_)) {
+    if (frame->pts != AV_NOPTS_VALUE) {
+      restartBufferAt(*frame);
+      return true;
+    }
+  }
   return false;
 }
 
-bool Decoder::decodeFrame() {
-  while (true) {
-    const int result = avcodec_receive_frame(codec_.get(), frame_.get());
-    if (result == 0 || result == AVERROR_EOF) {
-      return result == 0;
-    }
-    avcodec_send_packet(codec_.get(), demuxer_->readPacket());
+bool Decoder::seekDemuxer(int64_t timestamp) {
+  if (!seekIndex_) {
+    return demuxer_->seekToTimestamp(timestamp);
   }
+  const auto point = seekIndex_->findPoint(timestamp);
+  return point && demuxer_->seekToPoint(*point);
 }
 
+// Moves the demuxer, so a call of seekStream must follow.
+int64_t Decoder::findLastPacketTimestamp() {
+  const int64_t declaredEnd = demuxer_->getDeclaredDuration().value_or(0);
+  const int64_t tailTimestamp =
+      seekIndex_ ? std::numeric_limits<int64_t>::max()
+                 : declaredEnd - av_rescale_q(kTailDurationMs, kMillisecond, timeBase_);
+  if (tailTimestamp > 0 && seekDemuxer(tailTimestamp)) {
+    if (const auto timestamp = readLastTimestamp(*demuxer_)) {
+      return *timestamp;
+    }
+  }
+  Demuxer scanner(file_);
+  return readLastTimestamp(scanner).value_or(originTimestamp_);
+}
+
+void Decoder::restartBufferAt(const AVFrame& frame) {
+  converter_->resetState();
+  converter_->convertFrame(frame, buffer_);
+  bufferPosition_ = frame.pts != AV_NOPTS_VALUE ? convertToFrameIndex(frame.pts) : 0;
+}
+
+// Replaces the buffer with the frames that follow it, or returns false at the end of the stream.
 bool Decoder::fillBuffer() {
-  buffer_.clear();
-  bufferOffset_ = 0;
-  if (!decodeFrame()) {
+  const AVFrame* frame = codec_->decodeFrame(*demuxer_);
+  if (frame == nullptr) {
     return false;
   }
-  converter_->convertFrame(*frame_, buffer_);
+  bufferPosition_ = getBufferEnd();
+  converter_->convertFrame(*frame, buffer_);
+  if (frame->pts != AV_NOPTS_VALUE) {
+    const int64_t gapCount = convertToFrameIndex(frame->pts) - bufferPosition_;
+    if (gapCount >= kMinGapFrameCount && gapCount <= kMaxGapFrameCount) {
+      buffer_.insert(buffer_.begin(), gapCount, StereoFrame{});
+    }
+  }
   return true;
+}
+
+// A damaged file can hold any timestamp, so the result is bounded well inside int64_t.
+int64_t Decoder::convertToFrameIndex(int64_t timestamp) const {
+  constexpr int64_t kBound = int64_t{1} << 48;
+  const int64_t elapsed = av_sat_sub64(timestamp, originTimestamp_);
+  return std::clamp(av_rescale_q(elapsed, timeBase_, {1, getSampleRate()}), -kBound, kBound);
+}
+
+int64_t Decoder::convertToTimestamp(int64_t frameIndex) const {
+  return av_sat_add64(originTimestamp_, av_rescale_q(frameIndex, {1, getSampleRate()}, timeBase_));
 }
 
 }  // namespace undertone

@@ -1,13 +1,16 @@
 #pragma once
 
 #include <cstdint>
+#include <limits>
 #include <memory>
 #include <optional>
 #include <span>
 #include <vector>
 
+#include "codec/AudioCodec.h"
 #include "codec/AudioProperties.h"
 #include "codec/Demuxer.h"
+#include "codec/SeekIndex.h"
 #include "codec/StereoConverter.h"
 #include "core/StereoFrame.h"
 #include "io/File.h"
@@ -45,18 +48,38 @@ class Decoder {
   bool extendSeekIndex();
 
  private:
-  bool decodeFrame();
+  Decoder(SharedFile file, std::shared_ptr<SeekIndex> seekIndex);
+
+  const AVFrame& openStream();
+  void seekStream(int64_t frameIndex);
+  bool startDecodingAt(int64_t frameIndex);
+  bool seekDemuxer(int64_t timestamp);
+  int64_t findLastPacketTimestamp();
+  void restartBufferAt(const AVFrame& frame);
   bool fillBuffer();
+  int64_t getBufferEnd() const { return bufferPosition_ + std::ssize(buffer_); }
+  int64_t convertMsToFrames(int64_t durationMs) const {
+    return durationMs * getSampleRate() / 1000;
+  }
+  int64_t convertToFrameIndex(int64_t timestamp) const;
+  int64_t convertToTimestamp(int64_t frameIndex) const;
 
   SharedFile file_;
-  std::unique_ptr<Demuxer> demuxer_;
-  FfmpegPointer<AVCodecContext> codec_;
-  FfmpegPointer<AVFrame> frame_;
+  // Null unless the file is a raw stream.
+  std::shared_ptr<SeekIndex> seekIndex_;
+  std::optional<Demuxer> demuxer_;
+  std::optional<AudioCodec> codec_;
   std::optional<StereoConverter> converter_;
   AudioProperties properties_;
+  AVRational timeBase_ = {1, 1};
+  // The timestamp of frame 0.
   int64_t originTimestamp_ = 0;
+  // The frame index at which the encoder's padding starts.
+  int64_t endPosition_ = std::numeric_limits<int64_t>::max();
+  std::optional<int64_t> frameCount_;
+  // The most recently decoded frames, the first of which has the index bufferPosition_.
   std::vector<StereoFrame> buffer_;
-  size_t bufferOffset_ = 0;
+  int64_t bufferPosition_ = 0;
   int64_t position_ = 0;
 };
 

@@ -1,137 +1,131 @@
 #include "codec/Demuxer.h"
 
-#include <utility>
+#include <cinttypes>
+#include <cstdio>
+
+#include "codec/FrameHeaders.h"
 
 namespace undertone {
 namespace {
 
-constexpr int kIoBufferBytes = 32 * 1024;
+// An MP3 file that exceeds its declared size by more than this has further audio appended.
+constexpr int64_t kMaxTrailingJunkBytes = 1024;
 
-struct SupportedDemuxer {
-  const char* name;
-  FileFormat fileFormat;
-};
+constexpr int64_t kMaxAacPaddingSamples = 4096;
 
-constexpr SupportedDemuxer kSupportedDemuxers[] = {
-    {"mp3", FileFormat::kMp3},   {"mov", FileFormat::kM4a}, {"aac", FileFormat::kAac},
-    {"flac", FileFormat::kFlac}, {"wav", FileFormat::kWav}, {"aiff", FileFormat::kAiff},
-    {"ogg", FileFormat::kOgg},
-};
-
-FileFormat findFileFormat(const AVInputFormat& inputFormat) {
-  for (const auto& [name, fileFormat] : kSupportedDemuxers) {
-    if (av_find_input_format(name) == &inputFormat) {
-      return fileFormat;
-    }
-  }
-  throw EngineError(ErrorCode::kUnsupportedFormat,
-                    std::string("Unsupported container: ") + inputFormat.name);
-}
-
-int refuseNestedOpen(AVFormatContext*, AVIOContext**, const char*, int, AVDictionary**) {
-  return AVERROR(EPERM);
-}
+// After a seek, FFmpeg guesses the block size before the first Vorbis packet, which shifts every
+// timestamp until the next page's granule position. That packet may itself span two pages.
+constexpr int kInexactVorbisPageCount = 2;
 
 }  // namespace
 
-Demuxer::Demuxer(SharedFile file)
-    : file_(std::move(file)),
-      fileSize_(file_->getSize()),
-      packet_(adoptFfmpegObject(av_packet_alloc())) {
-  if (fileSize_ == 0) {
-    throw EngineError(ErrorCode::kFileEmpty, "The file has 0 bytes");
+Demuxer::Demuxer(const SharedFile& file)
+    : container_(file), packet_(adoptFfmpegObject(av_packet_alloc())) {
+  const AVStream& stream = container_.getStream();
+  if (container_.isRawStream()) {
+    readMp3Duration(*file);
+  } else if (stream.duration > 0) {
+    declaredDuration_ = stream.duration;
+    if (stream.codecpar->codec_id == AV_CODEC_ID_AAC) {
+      readAacDuration();
+    }
   }
-  silenceFfmpegLog();
-  openContainer();
-  selectAudioStream();
+}
+
+AVRational Demuxer::getTimeBase() const {
+  return container_.isRawStream() ? AVRational{1, kRawStreamTickRate}
+                                  : container_.getStream().time_base;
 }
 
 const AVPacket* Demuxer::readPacket() {
-  while (true) {
-    av_packet_unref(packet_.get());
-    const int result = av_read_frame(container_.get(), packet_.get());
-    rethrowReadError();
-    if (result < 0) {
-      return nullptr;
-    }
-    if (packet_->stream_index == stream_->index && packet_->size > 0) {
-      return packet_.get();
-    }
+  if (!container_.readPacket(*packet_)) {
+    return nullptr;
   }
+  if (container_.isRawStream()) {
+    assignRawTimestamp();
+  } else if (inexactPageCount_ > 0) {
+    clearInexactVorbisTimestamp();
+  }
+  return packet_.get();
+}
+
+bool Demuxer::seekToPoint(SeekPoint point) {
+  nextRawTimestamp_ = point.timestamp;
+  return container_.seekStream(point.byteOffset, AVSEEK_FLAG_BYTE);
 }
 
 bool Demuxer::seekToTimestamp(int64_t timestamp) {
-  const int result =
-      av_seek_frame(container_.get(), stream_->index, timestamp, AVSEEK_FLAG_BACKWARD);
-  rethrowReadError();
-  return result >= 0;
+  if (container_.getStream().codecpar->codec_id == AV_CODEC_ID_VORBIS) {
+    inexactPageCount_ = kInexactVorbisPageCount;
+    pageOffset_.reset();
+  }
+  return container_.seekStream(timestamp, AVSEEK_FLAG_BACKWARD);
 }
 
-int Demuxer::readBytes(void* opaque, uint8_t* buffer, int size) {
-  auto& demuxer = *static_cast<Demuxer*>(opaque);
-  try {
-    const size_t readCount = demuxer.file_->readAt(demuxer.fileOffset_, std::span(buffer, size));
-    demuxer.fileOffset_ += readCount;
-    return readCount == 0 ? AVERROR_EOF : static_cast<int>(readCount);
-  } catch (const EngineError&) {
-    // An exception must not unwind through FFmpeg's C frames.
-    demuxer.readError_ = std::current_exception();
-    return AVERROR(EIO);
+bool Demuxer::seekToMiddle() {
+  if (container_.isRawStream()) {
+    return seekToPoint({.byteOffset = container_.getAudioRange().getSize() / 2});
+  }
+  return declaredDuration_ && seekToTimestamp(*declaredDuration_ / 2);
+}
+
+void Demuxer::readMp3Duration(const File& file) {
+  const ByteRange audioRange = container_.getAudioRange();
+  const auto header = readLameHeader(file, audioRange);
+  if (!header) {
+    return;
+  }
+  nextRawTimestamp_ = -header->delay;
+  const int64_t surplusBytes = audioRange.getSize() - header->streamSizeBytes;
+  if (surplusBytes <= kMaxTrailingJunkBytes) {
+    declaredDuration_ = header->duration;
+    hasPadding_ = true;
+    isDurationVerified_ = surplusBytes >= 0;
   }
 }
 
-int64_t Demuxer::seekBytes(void* opaque, int64_t offset, int whence) {
-  auto& demuxer = *static_cast<Demuxer*>(opaque);
-  if (whence == AVSEEK_SIZE) {
-    return demuxer.fileSize_;
-  }
-  if (whence != SEEK_SET || offset < 0) {
-    return AVERROR(EINVAL);
-  }
-  demuxer.fileOffset_ = std::min(offset, demuxer.fileSize_);
-  return offset;
-}
-
-void Demuxer::openContainer() {
-  auto* buffer = static_cast<uint8_t*>(av_malloc(kIoBufferBytes));
-  io_ = adoptFfmpegObject(
-      avio_alloc_context(buffer, kIoBufferBytes, 0, this, readBytes, nullptr, seekBytes));
-
-  const AVInputFormat* inputFormat = nullptr;
-  const int probeResult = av_probe_input_buffer(io_.get(), &inputFormat, "", nullptr, 0, 0);
-  rethrowReadError();
-  checkFfmpegResult(probeResult, ErrorCode::kUnsupportedFormat, "av_probe_input_buffer");
-  fileFormat_ = findFileFormat(*inputFormat);
-
-  // avformat_open_input frees the context when it fails.
-  AVFormatContext* container = adoptFfmpegObject(avformat_alloc_context()).release();
-  container->pb = io_.get();
-  container->io_open = refuseNestedOpen;
-  const int openResult = avformat_open_input(&container, "", inputFormat, nullptr);
-  container_.reset(container);
-  rethrowReadError();
-  checkFfmpegResult(openResult, ErrorCode::kDecodeFailed, "avformat_open_input");
-}
-
-void Demuxer::selectAudioStream() {
-  for (AVStream* stream : std::span(container_->streams, container_->nb_streams)) {
-    if (stream_ == nullptr && stream->codecpar->codec_type == AVMEDIA_TYPE_AUDIO) {
-      stream_ = stream;
-    } else {
-      stream->discard = AVDISCARD_ALL;
+// The stream's duration comes from the edit list. iTunes writes the length in a tag instead.
+void Demuxer::readAacDuration() {
+  int64_t duration = *declaredDuration_;
+  int64_t delay = 0;
+  if (const char* gaplessTag = container_.findTag("iTunSMPB")) {
+    uint32_t tagDelay = 0;
+    uint32_t tagDuration = 0;
+    if (std::sscanf(gaplessTag, "%*8x %8" SCNx32 " %*8x %16" SCNx32, &tagDelay, &tagDuration) ==
+        2) {
+      delay = tagDelay;
+      duration = tagDuration;
     }
   }
-  if (stream_ == nullptr) {
-    throw EngineError(ErrorCode::kUnsupportedFormat, "The container has no audio stream");
-  }
-  if (fileFormat_ == FileFormat::kOgg && stream_->codecpar->codec_id == AV_CODEC_ID_OPUS) {
-    fileFormat_ = FileFormat::kOpus;
+  AVStream* stream = &container_.getStream();
+  const AVIndexEntry* lastPacket =
+      avformat_index_get_entry(stream, avformat_index_get_entries_count(stream) - 1);
+  // A duration that would cut off more than padding is wrong.
+  if (lastPacket != nullptr && duration > 0 &&
+      duration >= lastPacket->timestamp - delay - kMaxAacPaddingSamples) {
+    declaredDuration_ = duration;
+    hasPadding_ = true;
   }
 }
 
-void Demuxer::rethrowReadError() {
-  if (readError_) {
-    std::rethrow_exception(std::exchange(readError_, nullptr));
+// FFmpeg's own timestamps and gapless trimming do not survive a seek by byte offset.
+void Demuxer::assignRawTimestamp() {
+  // A packet that starts with damaged bytes still stands for one frame.
+  rawFrameDuration_ =
+      parseFrameDuration(std::span(packet_->data, packet_->size)).value_or(rawFrameDuration_);
+  packet_->pts = packet_->dts = nextRawTimestamp_;
+  packet_->duration = rawFrameDuration_;
+  nextRawTimestamp_ += rawFrameDuration_;
+  av_packet_free_side_data(packet_.get());
+}
+
+void Demuxer::clearInexactVorbisTimestamp() {
+  if (pageOffset_ && *pageOffset_ != packet_->pos) {
+    --inexactPageCount_;
+  }
+  pageOffset_ = packet_->pos;
+  if (inexactPageCount_ > 0) {
+    packet_->pts = packet_->dts = AV_NOPTS_VALUE;
   }
 }
 

@@ -1,48 +1,64 @@
 #pragma once
 
-#include <exception>
+#include <optional>
 
-#include "codec/AudioProperties.h"
-#include "codec/Ffmpeg.h"
-#include "io/File.h"
+#include "codec/Container.h"
 
 namespace undertone {
 
-// Reads the packets of a file's audio stream. One thread at a time.
+// A packet of a raw stream.
+struct SeekPoint {
+  int64_t byteOffset = 0;
+  int64_t timestamp = 0;
+};
+
+// Reads the packets of a file's audio stream. A packet's `pts` is exact, or else AV_NOPTS_VALUE.
+// Every timestamp is in the unit of getTimeBase. One thread at a time.
 class Demuxer {
  public:
-  // Throws kFileEmpty, kUnsupportedFormat or kDrmProtected.
-  explicit Demuxer(SharedFile file);
-  Demuxer(const Demuxer&) = delete;
-  Demuxer& operator=(const Demuxer&) = delete;
+  explicit Demuxer(const SharedFile& file);
 
-  FileFormat getFileFormat() const { return fileFormat_; }
-  AVStream& getStream() const { return *stream_; }
+  const Container& getContainer() const { return container_; }
+  AVRational getTimeBase() const;
+
+  // Returns the length that the header states, which a truncated file does not reach.
+  std::optional<int64_t> getDeclaredDuration() const { return declaredDuration_; }
+
+  // Returns whether the file's size confirms the declared duration.
+  bool isDurationVerified() const { return isDurationVerified_; }
+
+  // Returns whether the decoder's output past the declared duration is encoder padding.
+  bool hasPadding() const { return hasPadding_; }
 
   // Returns null at the end of the stream. The packet is valid until the next call.
   const AVPacket* readPacket();
 
-  // Moves to a packet at or before `timestamp`, in the stream's time base. Returns false on
-  // failure.
+  // Each seek returns false on failure.
+
+  // For a raw stream.
+  bool seekToPoint(SeekPoint point);
+
+  // For any other stream. Moves to a packet at or before `timestamp`.
   bool seekToTimestamp(int64_t timestamp);
 
+  // Moves to about the middle of any stream, without a scan. Timestamps are undefined afterwards.
+  bool seekToMiddle();
+
  private:
-  static int readBytes(void* opaque, uint8_t* buffer, int size);
-  static int64_t seekBytes(void* opaque, int64_t offset, int whence);
+  void readMp3Duration(const File& file);
+  void readAacDuration();
+  void assignRawTimestamp();
+  void clearInexactVorbisTimestamp();
 
-  void openContainer();
-  void selectAudioStream();
-  void rethrowReadError();
-
-  SharedFile file_;
-  int64_t fileSize_;
-  int64_t fileOffset_ = 0;
-  std::exception_ptr readError_;
-  FfmpegPointer<AVIOContext> io_;
-  FfmpegPointer<AVFormatContext> container_;
+  Container container_;
   FfmpegPointer<AVPacket> packet_;
-  AVStream* stream_ = nullptr;
-  FileFormat fileFormat_ = FileFormat::kMp3;
+  std::optional<int64_t> declaredDuration_;
+  bool isDurationVerified_ = false;
+  bool hasPadding_ = false;
+  int64_t nextRawTimestamp_ = 0;
+  int64_t rawFrameDuration_ = 0;
+  int inexactPageCount_ = 0;
+  std::optional<int64_t> pageOffset_;
 };
 
 }  // namespace undertone
