@@ -41,15 +41,28 @@ std::unique_ptr<TagLib::ID3v2::Frame> createFrame(TextField field) {
   return frame;
 }
 
+// FFmpeg writes a comment as a user text frame named "comment".
+bool holdsField(const TagLib::ID3v2::Frame& frame, TextField field) {
+  const FieldNames names = getFieldNames(field);
+  if (const auto* userText =
+          dynamic_cast<const TagLib::ID3v2::UserTextIdentificationFrame*>(&frame)) {
+    return userText->description().upper() == names.propertyKey;
+  }
+  const auto* comment = dynamic_cast<const TagLib::ID3v2::CommentsFrame*>(&frame);
+  const bool isDescribed = comment != nullptr && !comment->description().isEmpty() &&
+                           comment->description().upper() != names.propertyKey;
+  return frame.frameID() == names.id3v2FrameId && !isDescribed;
+}
+
 void writeField(TagLib::Tag* tag, TextField field, const String& text) {
   (tag->*getFieldNames(field).setter)(text);
 }
 
-// TagLib's setComment would overwrite a described frame such as iTunNORM, which has its own key.
+// TagLib's setComment would overwrite a described frame such as iTunNORM.
 void writeField(TagLib::ID3v2::Tag* tag, TextField field, const String& text) {
   const std::vector<TagLib::ID3v2::Frame*> frames(tag->frameList().begin(), tag->frameList().end());
   for (TagLib::ID3v2::Frame* frame : frames) {
-    if (frame->asProperties().contains(getFieldNames(field).propertyKey)) {
+    if (holdsField(*frame, field)) {
       tag->removeFrame(frame);
     }
   }
