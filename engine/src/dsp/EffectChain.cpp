@@ -6,7 +6,7 @@ namespace undertone {
 namespace {
 
 // Typical music loses loudness at about this rate as the cutoff falls below the threshold.
-constexpr double kMakeUpThresholdHz = 2000;
+constexpr double kMakeUpThresholdHz = 1200;
 constexpr double kMakeUpDecibelsPerOctave = 1.2;
 
 float getLowPassMakeUpGain(std::optional<double> cutoffHz) {
