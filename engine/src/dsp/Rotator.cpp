@@ -32,10 +32,10 @@ void Rotator::Ear::resetState() {
   shadowState_ = 0;
 }
 
-float Rotator::Ear::processSample(float sample, float proximity, float rearness) {
+float Rotator::Ear::processSample(float sample, float proximity, float rearness, float delayScale) {
   history_[++writeIndex_ & (history_.size() - 1)] = sample;
   const float distance = (1 - proximity) / 2;
-  const float delayed = readDelayedSample(distance * maximumDelayFrames_);
+  const float delayed = readDelayedSample(distance * delayScale * maximumDelayFrames_);
 
   shadowState_ += (delayed - shadowState_) * shadowCoefficient_;
   const float trebleGain =
@@ -90,9 +90,11 @@ void Rotator::processFrames(std::span<StereoFrame> frames) {
     const auto rightness = static_cast<float>(azimuthSine_);
     const auto rearness = static_cast<float>(1 - azimuthCosine_) / 2;
     const StereoFrame source = interpolateFrames(frame, {frame.right, frame.left}, kCrossfeed);
-    const StereoFrame rotated = {leftEar_.processSample(source.left, -rightness, rearness),
-                                 rightEar_.processSample(source.right, rightness, rearness)};
-    frame = interpolateFrames(frame, rotated, mix_.advanceFrames());
+    // The delay grows with the mix: the history starts empty, and its edge would click.
+    const float mix = mix_.advanceFrames();
+    const StereoFrame rotated = {leftEar_.processSample(source.left, -rightness, rearness, mix),
+                                 rightEar_.processSample(source.right, rightness, rearness, mix)};
+    frame = interpolateFrames(frame, rotated, mix);
   }
 }
 

@@ -28,7 +28,7 @@ class Rotator {
     void resetState();
     // `proximity` is 1 with the source at this ear and -1 with it at the other one. `rearness` is
     // 0 with the source in front and 1 with it behind.
-    float processSample(float sample, float proximity, float rearness);
+    float processSample(float sample, float proximity, float rearness, float delayScale);
 
    private:
     float readDelayedSample(float delayFrames) const;
