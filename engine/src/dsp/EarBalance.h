@@ -18,6 +18,8 @@ class EarBalance {
     right_.setTarget(static_cast<float>(right), rampFrameCount_);
   }
 
+  bool isRamping() const { return left_.isRamping() || right_.isRamping(); }
+
   // Completes the ramps at once.
   void resetState() {
     left_.jumpToValue(left_.getTarget());
