@@ -27,7 +27,8 @@ class AudioOutput {
 
   virtual int getSampleRate() const = 0;
 
-  // Control thread. Starts pulling from `renderer`; throws EngineError(kOutputFailed).
+  // Control thread. Starts pulling from `renderer`; throws EngineError(kOutputFailed). It is also
+  // called while started, and then restarts a device that the system has stopped.
   virtual void startStream(AudioRenderer& renderer) = 0;
 
   // Control thread. No callback runs after this returns. Does nothing when already stopped.

@@ -10,6 +10,9 @@
 #include "codec/Decoder.h"
 #include "core/StereoFrame.h"
 #include "core/TrackSettings.h"
+#include "playback/LayerStream.h"
+#include "playback/Mixer.h"
+#include "playback/Track.h"
 
 namespace undertone {
 
@@ -35,24 +38,33 @@ class OfflineRenderer {
  public:
   // Throws EngineError for invalid settings and for a layer that cannot be opened.
   OfflineRenderer(std::unique_ptr<Decoder> decoder, const OfflineSettings& settings);
-  ~OfflineRenderer();
 
   // Returns the exact output length: the sum of span length / speed over the spans that are not
   // skipped. It is 0 for a wholly skipped track.
-  std::int64_t getFrameCount() const;
+  std::int64_t getFrameCount() const { return frameCount_; }
 
-  std::int64_t getRenderedFrameCount() const;
+  std::int64_t getRenderedFrameCount() const { return renderedFrameCount_; }
 
   // Returns whether the output equals the decoded source bit for bit.
-  bool isAudioUntouched() const;
+  bool isAudioUntouched() const { return isAudioUntouched_; }
 
   // Returns the number of frames written, which is less than output.size() only at the end. Throws
   // EngineError when decoding fails.
   std::size_t renderFrames(std::span<StereoFrame> output);
 
  private:
-  class Implementation;
-  std::unique_ptr<Implementation> implementation_;
+  void addLayer(const OfflineLayer& layer);
+  void renderMix(std::span<StereoFrame> output);
+  void waitForDecoders(std::size_t frameCount);
+
+  int sampleRate_;
+  Track track_;
+  std::vector<std::shared_ptr<LayerStream>> layers_;
+  Mixer mixer_;
+  std::int64_t frameCount_ = 0;
+  std::int64_t renderedFrameCount_ = 0;
+  std::int64_t mixedFrameCount_ = 0;
+  bool isAudioUntouched_ = false;
 };
 
 }  // namespace undertone

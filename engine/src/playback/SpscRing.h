@@ -6,6 +6,7 @@
 #include <cstdint>
 #include <optional>
 #include <span>
+#include <utility>
 #include <vector>
 
 namespace undertone {
@@ -17,10 +18,11 @@ class SpscRing {
  public:
   explicit SpscRing(std::size_t capacity) : items_(capacity) {}
 
-  // Consumer thread.
-  std::size_t getReadableCount() const { return writeCount_.load() - readCount_.load(); }
-
-  // Producer thread.
+  // Any thread. Both counts are lower bounds for the thread that uses them up.
+  std::size_t getReadableCount() const {
+    const std::uint64_t readCount = readCount_;
+    return std::min<std::uint64_t>(writeCount_ - readCount, items_.size());
+  }
   std::size_t getWritableCount() const { return items_.size() - getReadableCount(); }
 
   // Producer thread. Returns the number of items written.
@@ -34,13 +36,13 @@ class SpscRing {
     return count;
   }
 
-  // Consumer thread. Returns the number of items read.
+  // Consumer thread. Moves items out of the ring and returns their number.
   std::size_t readItems(std::span<Item> output) {
     const std::size_t count = std::min(output.size(), getReadableCount());
     const std::size_t startIndex = readCount_.load() % items_.size();
     const std::size_t headCount = std::min(count, items_.size() - startIndex);
-    std::copy_n(items_.begin() + startIndex, headCount, output.begin());
-    std::copy_n(items_.begin(), count - headCount, output.begin() + headCount);
+    std::move(items_.begin() + startIndex, items_.begin() + startIndex + headCount, output.begin());
+    std::move(items_.begin(), items_.begin() + (count - headCount), output.begin() + headCount);
     readCount_ += count;
     return count;
   }
@@ -51,7 +53,7 @@ class SpscRing {
   // Consumer thread.
   std::optional<Item> popItem() {
     Item item;
-    return readItems({&item, 1}) == 1 ? std::optional(item) : std::nullopt;
+    return readItems({&item, 1}) == 1 ? std::optional(std::move(item)) : std::nullopt;
   }
 
  private:
