@@ -6,9 +6,6 @@ namespace {
 // Covers the MP3 bit reservoir at the lowest bitrate, and lets the state of Opus converge.
 constexpr int kLossyPreRollMs = 600;
 
-// Covers the Ogg pages whose timestamps the demuxer withholds; encoders write about one a second.
-constexpr int kVorbisPreRollMs = 2500;
-
 bool isSupportedCodec(AVCodecID codecId) {
   switch (codecId) {
     case AV_CODEC_ID_MP3:
@@ -64,7 +61,8 @@ const AVFrame* AudioCodec::decodeFrame(Demuxer& demuxer) {
   bool isDraining = false;
   while (true) {
     const int result = avcodec_receive_frame(context_.get(), frame_.get());
-    if (result == 0 && frame_->sample_rate > 0) {
+    if (result == 0 && context_->sample_rate > 0) {
+      correctFrameFields();
       return frame_.get();
     }
     if (result == AVERROR_EOF || isDraining) {
@@ -77,9 +75,10 @@ const AVFrame* AudioCodec::decodeFrame(Demuxer& demuxer) {
     isDraining = packet == nullptr;
     const bool isBeforeStart = packet != nullptr && startTimestamp_ &&
                                packet->pts != AV_NOPTS_VALUE && packet->duration > 0 &&
-                               packet->pts < *startTimestamp_ - packet->duration;
+                               av_sat_add64(packet->pts, packet->duration) <= *startTimestamp_;
     if (!isBeforeStart) {
       startTimestamp_.reset();
+      packetDuration_ = packet != nullptr ? packet->duration : 0;
       // An error means a damaged packet, which yields no frame.
       avcodec_send_packet(context_.get(), packet);
     }
@@ -92,9 +91,6 @@ void AudioCodec::restartAt(int64_t startTimestamp) {
 }
 
 int AudioCodec::getPreRollMs() const {
-  if (context_->codec_id == AV_CODEC_ID_VORBIS) {
-    return kVorbisPreRollMs;
-  }
   return isLossless() ? 0 : kLossyPreRollMs;
 }
 
@@ -104,6 +100,18 @@ std::optional<int> AudioCodec::getBitsPerSample() const {
   }
   return context_->bits_per_raw_sample > 0 ? context_->bits_per_raw_sample
                                            : av_get_bits_per_sample(context_->codec_id);
+}
+
+void AudioCodec::correctFrameFields() {
+  // When the rate changes, the MP3 decoder labels the first frame with the previous one.
+  frame_->sample_rate = context_->sample_rate;
+
+  // Where a short Vorbis block follows a long one, the packet's timestamp is late by the samples
+  // that its duration lacks.
+  if (context_->codec_id == AV_CODEC_ID_VORBIS && frame_->pts != AV_NOPTS_VALUE &&
+      packetDuration_ > 0 && frame_->nb_samples > packetDuration_) {
+    frame_->pts = av_sat_sub64(frame_->pts, frame_->nb_samples - packetDuration_);
+  }
 }
 
 bool AudioCodec::isLossless() const {

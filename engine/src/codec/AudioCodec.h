@@ -26,11 +26,13 @@ class AudioCodec {
   std::optional<int> getBitsPerSample() const;
 
  private:
+  void correctFrameFields();
   bool isLossless() const;
 
   FfmpegPointer<AVCodecContext> context_;
   FfmpegPointer<AVFrame> frame_;
   std::optional<int64_t> startTimestamp_;
+  int64_t packetDuration_ = 0;
 };
 
 // Throws kTooManyChannels or kSampleRateTooHigh.

@@ -116,6 +116,10 @@ void Container::openInput(const SharedFile& file, const AVInputFormat& inputForm
   if (isRawStream()) {
     context->max_index_size = kRawStreamIndexBytes;
   }
+  // The ADTS demuxer returns whole frames, and the parser's offsets drift after skipped bytes.
+  if (fileFormat_ == FileFormat::kAac) {
+    context->flags |= AVFMT_FLAG_NOPARSE | AVFMT_FLAG_NOFILLIN;
+  }
   // avformat_find_stream_info is left out, since it would decode the cover.
   const int result = avformat_open_input(&context, "", &inputFormat, nullptr);
   context_.reset(context);

@@ -10,13 +10,12 @@ namespace {
 constexpr int64_t kMinGapFrameCount = 512;
 constexpr int64_t kMaxGapFrameCount = 1 << 20;
 
-// A seek that lands after its target starts over this much earlier, and again with a multiple.
+// A seek that lands too late for its pre-roll starts over this much earlier, and again with a
+// multiple.
 constexpr int64_t kSeekRetryMs = 2000;
 constexpr int64_t kSeekRetryFactor = 4;
 
-constexpr int64_t kTailDurationMs = 4000;
-
-constexpr AVRational kMillisecond = {1, 1000};
+constexpr int64_t kTailDurationMs = 1000;
 
 void checkDurationLimit(int64_t duration, AVRational timeBase) {
   if (av_compare_ts(duration, timeBase, kMaxTrackDurationMs, kMillisecond) > 0) {
@@ -134,10 +133,12 @@ const AVFrame& Decoder::openStream() {
 
 // Leaves the buffer at or before `frameIndex`; readFrames decodes the rest of the way.
 void Decoder::seekStream(int64_t frameIndex) {
-  const int64_t preRollIndex = frameIndex - convertMsToFrames(codec_->getPreRollMs());
+  const int64_t preRollCount = convertMsToFrames(codec_->getPreRollMs());
+  const int64_t preRollIndex = frameIndex - preRollCount;
   for (int64_t margin = 0; preRollIndex - margin > 0;
        margin = std::max(margin * kSeekRetryFactor, convertMsToFrames(kSeekRetryMs))) {
-    if (startDecodingAt(preRollIndex - margin) && bufferPosition_ <= frameIndex) {
+    if (startDecodingAt(preRollIndex - margin) &&
+        bufferPosition_ <= frameIndex - preRollCount / 2) {
       return;
     }
   }

@@ -13,9 +13,10 @@ constexpr int64_t kMaxTrailingJunkBytes = 1024;
 
 constexpr int64_t kMaxAacPaddingSamples = 4096;
 
-// After a seek, FFmpeg guesses the block size before the first Vorbis packet, which shifts every
-// timestamp until the next page's granule position. That packet may itself span two pages.
-constexpr int kInexactVorbisPageCount = 2;
+// After a seek in Ogg, FFmpeg's timestamps and end trimming are wrong until it has read a page's
+// granule position. The first packet may span two pages, and encoders write about one a second.
+constexpr int kInexactOggPageCount = 2;
+constexpr int64_t kInexactOggDurationMs = 2200;
 
 }  // namespace
 
@@ -43,8 +44,6 @@ const AVPacket* Demuxer::readPacket() {
   }
   if (container_.isRawStream()) {
     assignRawTimestamp();
-  } else if (inexactPageCount_ > 0) {
-    clearInexactVorbisTimestamp();
   }
   return packet_.get();
 }
@@ -55,11 +54,13 @@ bool Demuxer::seekToPoint(SeekPoint point) {
 }
 
 bool Demuxer::seekToTimestamp(int64_t timestamp) {
-  if (container_.getStream().codecpar->codec_id == AV_CODEC_ID_VORBIS) {
-    inexactPageCount_ = kInexactVorbisPageCount;
-    pageOffset_.reset();
+  const FileFormat fileFormat = container_.getFileFormat();
+  if (fileFormat != FileFormat::kOgg && fileFormat != FileFormat::kOpus) {
+    return container_.seekStream(timestamp, AVSEEK_FLAG_BACKWARD);
   }
-  return container_.seekStream(timestamp, AVSEEK_FLAG_BACKWARD);
+  const int64_t margin = av_rescale_q(kInexactOggDurationMs, kMillisecond, getTimeBase());
+  return timestamp > margin && container_.seekStream(timestamp - margin, AVSEEK_FLAG_BACKWARD) &&
+         skipOggPages(kInexactOggPageCount);
 }
 
 bool Demuxer::seekToMiddle() {
@@ -119,14 +120,16 @@ void Demuxer::assignRawTimestamp() {
   av_packet_free_side_data(packet_.get());
 }
 
-void Demuxer::clearInexactVorbisTimestamp() {
-  if (pageOffset_ && *pageOffset_ != packet_->pos) {
-    --inexactPageCount_;
+// A packet's `pos` is the offset of the page on which it starts.
+bool Demuxer::skipOggPages(int pageCount) {
+  std::optional<int64_t> pageOffset;
+  while (pageCount > 0 && readPacket() != nullptr) {
+    if (pageOffset && *pageOffset != packet_->pos) {
+      --pageCount;
+    }
+    pageOffset = packet_->pos;
   }
-  pageOffset_ = packet_->pos;
-  if (inexactPageCount_ > 0) {
-    packet_->pts = packet_->dts = AV_NOPTS_VALUE;
-  }
+  return pageCount == 0;
 }
 
 }  // namespace undertone

@@ -12,8 +12,8 @@ struct SeekPoint {
   int64_t timestamp = 0;
 };
 
-// Reads the packets of a file's audio stream. A packet's `pts` is exact, or else AV_NOPTS_VALUE.
-// Every timestamp is in the unit of getTimeBase. One thread at a time.
+// Reads the packets of a file's audio stream, with exact timestamps in the unit of getTimeBase.
+// One thread at a time.
 class Demuxer {
  public:
   explicit Demuxer(const SharedFile& file);
@@ -38,7 +38,7 @@ class Demuxer {
   // For a raw stream.
   bool seekToPoint(SeekPoint point);
 
-  // For any other stream. Moves to a packet at or before `timestamp`.
+  // For any other stream. Moves to a packet near `timestamp`, normally before it.
   bool seekToTimestamp(int64_t timestamp);
 
   // Moves to about the middle of any stream, without a scan. Timestamps are undefined afterwards.
@@ -48,7 +48,7 @@ class Demuxer {
   void readMp3Duration(const File& file);
   void readAacDuration();
   void assignRawTimestamp();
-  void clearInexactVorbisTimestamp();
+  bool skipOggPages(int pageCount);
 
   Container container_;
   FfmpegPointer<AVPacket> packet_;
@@ -57,8 +57,6 @@ class Demuxer {
   bool hasPadding_ = false;
   int64_t nextRawTimestamp_ = 0;
   int64_t rawFrameDuration_ = 0;
-  int inexactPageCount_ = 0;
-  std::optional<int64_t> pageOffset_;
 };
 
 }  // namespace undertone

@@ -15,6 +15,8 @@ extern "C" {
 
 namespace undertone {
 
+constexpr AVRational kMillisecond = {1, 1000};
+
 struct FfmpegDeleter {
   void operator()(AVCodecContext* context) const { avcodec_free_context(&context); }
   void operator()(AVFrame* frame) const { av_frame_free(&frame); }

@@ -43,14 +43,6 @@ PreparedChanges prepareChanges(const TagChanges& changes) {
   return prepared;
 }
 
-// TagLib 1 searches an untagged ADTS stream for "ID3", and would take audio data for a tag.
-void ensureLeadingId3v2Tag(const SharedFile& file) {
-  TagStream stream(file);
-  if (stream.readBlock(3) != "ID3") {
-    stream.insert(TagLib::ID3v2::Tag().render(), 0, 0);
-  }
-}
-
 void verifyChanges(const TaggedFile& savedFile, const PreparedChanges& changes) {
   const TagLib::PropertyMap properties = savedFile.getProperties();
   for (const auto& [field, text] : changes.texts) {
@@ -67,11 +59,7 @@ void saveChanges(const std::string& path, const PreparedChanges& changes,
                  const std::optional<TagLib::PropertyMap>& baseProperties) {
   const SharedFile file = openFileForUpdate(path);
   const AudioProperties audioProperties = Decoder(file).getProperties();
-  if (audioProperties.fileFormat == FileFormat::kAac) {
-    ensureLeadingId3v2Tag(file);
-  }
-
-  TaggedFile taggedFile(file, audioProperties);
+  TaggedFile taggedFile(file, audioProperties, TagAccess::kWrite);
   if (baseProperties) {
     taggedFile.setProperties(*baseProperties);
   }
@@ -83,7 +71,7 @@ void saveChanges(const std::string& path, const PreparedChanges& changes,
   }
   taggedFile.saveTags();
   file->flushToStorage();
-  verifyChanges(TaggedFile(file, audioProperties), changes);
+  verifyChanges(TaggedFile(file, audioProperties, TagAccess::kRead), changes);
 }
 
 bool dependsOnAudio(const String& key) {
@@ -126,7 +114,7 @@ void writeTags(const std::string& path, const TagChanges& changes) {
 
 void copyTagsToExport(const SharedFile& source, const std::string& outputPath,
                       const TagChanges& changes) {
-  const TaggedFile taggedSource(source, Decoder(source).getProperties());
+  const TaggedFile taggedSource(source, Decoder(source).getProperties(), TagAccess::kRead);
   PreparedChanges prepared = prepareChanges(changes);
   if (!prepared.isCoverChanged) {
     prepared.isCoverChanged = true;

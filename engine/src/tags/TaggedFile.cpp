@@ -52,12 +52,14 @@ void TaggedFile::openOgg() {
   }
 }
 
-TaggedFile::TaggedFile(SharedFile file, const AudioProperties& audioProperties)
+TaggedFile::TaggedFile(SharedFile file, const AudioProperties& audioProperties, TagAccess access)
     : stream_(std::move(file)) {
   switch (audioProperties.fileFormat) {
     case FileFormat::kMp3:
-    case FileFormat::kAac:
       openMpeg();
+      break;
+    case FileFormat::kAac:
+      openAdts(access);
       break;
     case FileFormat::kM4a:
       openMp4();
@@ -163,6 +165,17 @@ void TaggedFile::openMpeg() {
   save_ = [=] {
     return file->save(tagTypes, File::StripNone, selectVersion(*id3v2Tag), File::DoNotDuplicate);
   };
+}
+
+// Without a leading tag, TagLib 1 searches the whole stream and may take audio data for one.
+void TaggedFile::openAdts(TagAccess access) {
+  if (stream_.readBlock(3) != "ID3") {
+    if (access == TagAccess::kRead) {
+      return;
+    }
+    stream_.insert(TagLib::ID3v2::Tag().render(), 0, 0);
+  }
+  openMpeg();
 }
 
 void TaggedFile::openMp4() {

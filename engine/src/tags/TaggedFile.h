@@ -13,11 +13,13 @@
 
 namespace undertone {
 
+enum class TagAccess { kRead, kWrite };
+
 // The tags of a file of any supported format. A file whose tags TagLib cannot parse reads as
 // untagged, and cannot be saved. One thread at a time.
 class TaggedFile {
  public:
-  TaggedFile(SharedFile file, const AudioProperties& audioProperties);
+  TaggedFile(SharedFile file, const AudioProperties& audioProperties, TagAccess access);
 
   // Merges the file's tags; for each key the tag of the highest priority wins.
   TagLib::PropertyMap getProperties() const;
@@ -39,6 +41,7 @@ class TaggedFile {
   FileType* openAs();
 
   void openMpeg();
+  void openAdts(TagAccess access);
   void openMp4();
   void openFlac();
   void openWav();

@@ -33,7 +33,7 @@ TrackMetadata readTags(const SharedFile& file, const std::optional<std::string>&
   metadata.sizeBytes = file->getSize();
   metadata.audioFingerprint = getAudioFingerprint(file, frameCount);
 
-  const TaggedFile taggedFile(file, metadata.properties);
+  const TaggedFile taggedFile(file, metadata.properties, TagAccess::kRead);
   const TagLib::PropertyMap tags = taggedFile.getProperties();
   metadata.title = findTextField(tags, TextField::kTitle);
   metadata.artist = findTextField(tags, TextField::kArtist);
