@@ -178,7 +178,6 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
   }
 
   engine.onEnded(handleEnded);
-  engine.onSleepTimerExpired(() => playback.setState({ isPlaying: false }));
   engine.onPosition(({ playbackId, positionMs }) => {
     if (playbackId === engineTracks.getCurrent()?.playbackId) {
       position.setState({ positionMs });
@@ -208,9 +207,18 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
       loadPlaying(() => loadTrack(trackId, () => queue)),
 
     /** Replaces the queue and loads `trackId`, paused. */
-    async cueTrack(trackId: string, queue: Queue, positionMs: number) {
+    async cueTrack(trackId: string, queue: Queue) {
       pausePlayback();
-      await runExclusive(() => loadTrack(trackId, () => queue, positionMs));
+      await runExclusive(() => loadTrack(trackId, () => queue));
+    },
+
+    /** Fills an idle player. The file is opened only when playback starts. */
+    restoreQueue(queue: Queue, positionMs: number) {
+      if (getQueue().currentId === null && !playback.getState().isPlaying) {
+        position.setState({ positionMs });
+        playback.setState({ queue });
+        applyCurrentSettings();
+      }
     },
 
     async startPlayback() {

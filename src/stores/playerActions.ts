@@ -59,7 +59,7 @@ export function createPlayerActions(player: Player, { library, effects }: Catalo
     /** Loads `trackId`, paused and alone in the queue, unless it is already the current track. */
     async cueTrack(trackId: string) {
       if (trackId !== getQueue().currentId) {
-        await player.cueTrack(trackId, createQueue(trackId, [trackId], false), 0);
+        await player.cueTrack(trackId, createQueue(trackId, [trackId], false));
       }
     },
 

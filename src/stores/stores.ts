@@ -1,14 +1,29 @@
 import type { Services } from '@/services/services';
 
+import { getAmbientPlayback, loadAmbientStores, type AmbientStores } from './ambient/ambientStores';
+import { connectSession } from './connectSession';
 import { loadCoreStores, type CoreStores } from './coreStores';
+import { loadExportStore, type ExportStore } from './exportStore';
+import { createLyricsStore, type LyricsStore } from './lyricsStore';
+import { persistQueue, restoreQueue } from './queuePersistence';
+import { loadTagStore, type TagStore } from './tagStore';
 
-export type Stores = CoreStores;
+export interface Stores extends CoreStores, AmbientStores {
+  exports: ExportStore;
+  lyrics: LyricsStore;
+  tags: TagStore;
+}
 
-/** Resolves as soon as the first screen can be drawn; the rest of the library follows. */
+/** Resolves as soon as the first screen can be drawn; the rest of the library and the queue follow. */
 export async function loadStores(services: Services): Promise<Stores> {
   const core = await loadCoreStores(services);
-  core.library.getState().waitUntilComplete().catch(core.toasts.getState().showError);
-  return core;
+  const [ambientStores, tags] = await Promise.all([loadAmbientStores(core), loadTagStore(core)]);
+  const exports = await loadExportStore({ ...core, ...ambientStores });
+
+  connectSession(core, getAmbientPlayback(ambientStores));
+  restoreQueue(core).catch(core.toasts.getState().showError);
+  persistQueue(core);
+  return { ...core, ...ambientStores, exports, lyrics: createLyricsStore(core), tags };
 }
 
 const storesByServices = new WeakMap<Services, Promise<Stores>>();

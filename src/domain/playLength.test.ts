@@ -1,0 +1,11 @@
+import { getPlayLengthMs } from './playLength';
+
+describe('getPlayLengthMs', () => {
+  it('divides each span by its own speed and omits skips', () => {
+    const segments = [
+      { startMs: 0, endMs: 10_000, isSkip: false, effect: { speed: 2 } },
+      { startMs: 20_000, endMs: 50_000, isSkip: true, effect: { speed: 1 } },
+    ];
+    expect(getPlayLengthMs(60_000, { effect: { speed: 0.5 }, segments })).toBe(5000 + 40_000);
+  });
+});

@@ -1,0 +1,55 @@
+import { getCoverPath } from '@/features/covers/coverFiles';
+import { addTracks, restartStores, startStores } from '@test/support/testStores';
+
+describe('loadLibraryStore', () => {
+  it('loads every track of a library that exceeds the first page', async () => {
+    const app = await startStores();
+    await addTracks(
+      app,
+      Array.from({ length: 100 }, (_, index) => `Track ${index}`),
+    );
+    const { tracks, isComplete } = (await restartStores(app)).stores.library.getState();
+    expect([tracks.length, isComplete]).toEqual([100, true]);
+  });
+});
+
+describe('deleteTrack', () => {
+  it('releases the file without deleting it', async () => {
+    const app = await startStores();
+    const [track] = await addTracks(app, ['A']);
+    await app.stores.library.getState().deleteTrack(track.id);
+    expect(app.services.disk.hasFile(track.uri)).toBe(true);
+    expect(app.services.mediaFiles.retainedUris.size).toBe(0);
+  });
+
+  it('deletes a shared cover only with its last track', async () => {
+    const app = await startStores();
+    const tracks = await addTracks(app, [
+      { title: 'A', cover: 'shared' },
+      { title: 'B', cover: 'shared' },
+    ]);
+    const coverPath = getCoverPath(app.services.fileSystem, tracks[0].coverUri, 'large');
+    await app.stores.library.getState().deleteTrack(tracks[0].id);
+    expect(app.services.disk.hasFile(coverPath)).toBe(true);
+    await app.stores.library.getState().deleteTrack(tracks[1].id);
+    expect(app.services.disk.hasFile(coverPath)).toBe(false);
+  });
+
+  it('keeps the track when the database write fails', async () => {
+    const app = await startStores();
+    const tracks = await addTracks(app, ['A']);
+    app.services.sqlite.shouldFailWrites = true;
+    await expect(app.stores.library.getState().deleteTrack(tracks[0].id)).rejects.toThrow();
+    expect(app.stores.library.getState().tracks).toEqual(tracks);
+  });
+});
+
+describe('checkTrackFile', () => {
+  it('marks a track whose file is gone', async () => {
+    const app = await startStores();
+    const [track] = await addTracks(app, ['A']);
+    app.services.mediaFiles.makeMissing(track.uri);
+    await app.stores.library.getState().checkTrackFile(track.id);
+    expect(app.stores.library.getState().tracks[0].isMissing).toBe(true);
+  });
+});
