@@ -1,0 +1,34 @@
+import type { IncomingMessage } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import express, { type Express } from 'express';
+
+import { ROUTES } from '../rpc/protocol';
+import { COVER_NAMES, drawCover } from '../samples/covers';
+import { COVER_ROUTE } from './standIns';
+import { storeUpload } from './uploads';
+
+/** Checking Host stops DNS rebinding; checking Origin stops other sites' sockets and uploads. */
+export function isOwnOrigin({ headers, socket, method }: IncomingMessage): boolean {
+  const ownHosts = [`127.0.0.1:${socket.localPort}`, `localhost:${socket.localPort}`];
+  const isPlainGet = method === 'GET' && !headers.upgrade && !headers.origin;
+  return (
+    ownHosts.includes(headers.host ?? '') &&
+    (isPlainGet || headers.origin === `http://${headers.host}`)
+  );
+}
+
+export function createHttpApp(dataDirectory: string): Express {
+  const app = express();
+  app.use((request, response, next) => (isOwnOrigin(request) ? next() : response.sendStatus(403)));
+  app.post(ROUTES.uploads, async (request, response) => {
+    const content = await buffer(request);
+    response.json(await storeUpload(dataDirectory, String(request.query.name), content));
+  });
+  app.use(ROUTES.files, express.static(dataDirectory, { dotfiles: 'allow' }));
+  for (const name of COVER_NAMES) {
+    app.get(`${COVER_ROUTE}/${name}`, (_request, response) => {
+      response.type('png').send(drawCover(name));
+    });
+  }
+  return app;
+}
