@@ -62,6 +62,34 @@ export const MIGRATIONS: string[][] = [
       offsetMs INTEGER NOT NULL,
       updatedAt INTEGER NOT NULL
     )`,
+    `CREATE TABLE ambientSounds (
+      id TEXT PRIMARY KEY,
+      status TEXT NOT NULL,
+      localUri TEXT,
+      sizeBytes INTEGER NOT NULL,
+      lastUsedAt INTEGER NOT NULL
+    )`,
+    `CREATE TABLE ambientLayers (
+      soundId TEXT PRIMARY KEY REFERENCES ambientSounds (id) ON DELETE CASCADE,
+      volume REAL NOT NULL,
+      active INTEGER NOT NULL
+    )`,
+    `CREATE TABLE exportJobs (
+      id TEXT PRIMARY KEY,
+      trackId TEXT REFERENCES tracks (id) ON DELETE SET NULL,
+      effectId TEXT REFERENCES effects (id) ON DELETE SET NULL,
+      format TEXT NOT NULL,
+      bitrateKbps INTEGER,
+      includeAmbient INTEGER NOT NULL,
+      status TEXT NOT NULL,
+      progress REAL NOT NULL,
+      fileName TEXT NOT NULL,
+      outputUri TEXT,
+      error TEXT,
+      durationMs INTEGER NOT NULL,
+      sizeBytes INTEGER NOT NULL,
+      createdAt INTEGER NOT NULL
+    )`,
     'CREATE TABLE preferences (id TEXT PRIMARY KEY, json TEXT NOT NULL)',
   ],
 ];
