@@ -14,7 +14,7 @@ constexpr double kReleaseMs = 120;
 // The release aims slightly above 1, so that it arrives at exactly 1.
 constexpr float kReleaseTargetGain = 1.01f;
 // Covers the peaks that fall between the detector's oversampled values.
-constexpr double kDetectorToleranceDecibels = 0.1;
+constexpr double kDetectorToleranceDecibels = 0.2;
 constexpr int kMarginFrameCount = TruePeakDetector::kMarginFrameCount;
 
 int getBlockCount(double durationMs, int sampleRate) {
@@ -29,10 +29,10 @@ void appendToWindow(std::vector<Value>& window, std::span<const Value> values) {
 
 }  // namespace
 
-Limiter::Limiter(int sampleRate)
+Limiter::Limiter(int sampleRate, double ceilingDecibels)
     : attackBlockCount_(getBlockCount(kAttackMs, sampleRate)),
       releaseCoefficient_(1.0f / static_cast<float>(getBlockCount(kReleaseMs, sampleRate))),
-      peakThreshold_(convertDecibelsToGain(kCeilingDecibels - kDetectorToleranceDecibels)),
+      peakThreshold_(convertDecibelsToGain(ceilingDecibels - kDetectorToleranceDecibels)),
       delayedFrames_(getLatencyFrames()),
       requiredGains_(attackBlockCount_ + getBlockCount(kHoldMs, sampleRate), 1),
       envelopeGains_(attackBlockCount_, 1) {}

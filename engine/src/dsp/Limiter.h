@@ -17,7 +17,7 @@ class Limiter {
   static constexpr double kCeilingDecibels = -1.5;
 
   // The limiter starts released.
-  explicit Limiter(int sampleRate);
+  explicit Limiter(int sampleRate, double ceilingDecibels = kCeilingDecibels);
 
   // The delay from input to output, which is the same when engaged and when released.
   int getLatencyFrames() const;

@@ -53,6 +53,12 @@ Muxer::Muxer(const File& file, ExportFormat format, const AVCodecContext& encode
   if (format == ExportFormat::kMp3) {
     checkResult(av_opt_set_int(container->priv_data, "id3v2_version", 0, 0), "av_opt_set_int");
   }
+  if (format == ExportFormat::kM4a) {
+    // The default rounds the length in the edit list to milliseconds.
+    checkResult(
+        av_opt_set_int(container->priv_data, "movie_timescale", encoderContext.sample_rate, 0),
+        "av_opt_set_int");
+  }
 
   AVStream* stream = avformat_new_stream(container, nullptr);
   if (stream == nullptr) {

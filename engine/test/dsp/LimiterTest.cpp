@@ -75,7 +75,7 @@ TEST(Limiter, CatchesAnImpulseAtAnyOffset) {
 
     const double peak = convertToDecibels(measurePeak(processSignal(limiter, input)));
 
-    EXPECT_NEAR(peak, Limiter::kCeilingDecibels - 0.1, 0.1) << offset;
+    EXPECT_NEAR(peak, Limiter::kCeilingDecibels - 0.15, 0.15) << offset;
   }
 }
 
