@@ -1,11 +1,13 @@
 import { createRoot } from 'react-dom/client';
 
 import { App } from '@/App';
+import { getSharedStores } from '@/stores/stores';
 
 import { createPreviewServices } from './browser/createPreviewServices';
 import { enableFontScaleEmulation } from './browser/fontScale';
 import { openSocket } from './browser/openSocket';
-import { ROUTES } from './rpc/protocol';
+import { ROUTES, type HostServices } from './rpc/protocol';
+import { importServices } from './rpc/remoteServices';
 
 async function startApp(): Promise<void> {
   const root = createRoot(document.getElementById('root') as HTMLElement);
@@ -17,10 +19,18 @@ async function startApp(): Promise<void> {
       </p>,
     ),
   );
+  const hostServices = await importServices<HostServices>(socket);
+  const services = createPreviewServices(hostServices);
+
+  window.importSampleMusic = async () => {
+    const files = await hostServices.preview.getSampleFiles();
+    const { imports } = await getSharedStores(services);
+    await imports.getState().importCandidates(files.map((file) => ({ file })));
+  };
   enableFontScaleEmulation();
   // Text that is measured before its font has loaded gets the wrong size.
   await Promise.all([...document.fonts].map((font) => font.load()));
-  root.render(<App services={await createPreviewServices(socket)} />);
+  root.render(<App services={services} />);
 }
 
 void startApp();

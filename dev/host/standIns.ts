@@ -37,12 +37,18 @@ export function createStandIns(dataDirectory: string, engineNotice: string | nul
     networkDelayMs: network.delayMs,
     hasAtomicRename: true,
   };
-  const queuedFiles: PickedFile[] = [];
 
   async function writeDownload(content: Uint8Array): Promise<string> {
     const filePath = path.join(dataDirectory, 'cache', `download-${randomUUID()}`);
     await writeFile(filePath, content);
     return filePath;
+  }
+
+  async function getSampleFiles(): Promise<PickedFile[]> {
+    const uploads = (await getSampleTrackPaths()).map(async (trackPath) =>
+      storeUpload(dataDirectory, path.basename(trackPath), await readFile(trackPath)),
+    );
+    return Promise.all(uploads);
   }
 
   const coverUrls = COVER_NAMES.map((name) => `${COVER_ROUTE}/${name}`);
@@ -58,7 +64,7 @@ export function createStandIns(dataDirectory: string, engineNotice: string | nul
     lyricsSource: createFakeLyricsSource(network),
     mediaPermission: createFakeMediaPermission(),
     mediaSession: createFakeMediaSession(),
-    preview: { dataDirectory, takeQueuedFiles: async () => queuedFiles.splice(0) },
+    preview: { dataDirectory, getSampleFiles },
   };
 
   const controls: ControlFunctions = {
@@ -80,12 +86,6 @@ export function createStandIns(dataDirectory: string, engineNotice: string | nul
       stateChanges.emit(controls.getState());
     },
     sendMediaCommand: services.mediaSession.emitCommand,
-    async queueSampleMusic() {
-      const uploads = (await getSampleTrackPaths()).map(async (trackPath) =>
-        storeUpload(dataDirectory, path.basename(trackPath), await readFile(trackPath)),
-      );
-      queuedFiles.splice(0, Infinity, ...(await Promise.all(uploads)));
-    },
   };
   services.mediaSession.onStateChange(() => stateChanges.emit(controls.getState()));
 

@@ -61,7 +61,7 @@ export function Panel({ state, host, appWindow }: PanelProps) {
           <strong>No sound, tag saving or export.</strong> {state.engineNotice}
         </p>
       )}
-      <SampleMusicButton queueSampleMusic={host.queueSampleMusic} appWindow={appWindow} />
+      <SampleMusicButton appWindow={appWindow} />
       <Choice
         label="Network"
         options={NETWORK_OPTIONS}

@@ -2,23 +2,17 @@ import { useState } from 'react';
 
 import { getErrorDetail } from '@/domain/errors';
 
-interface SampleMusicButtonProps {
-  queueSampleMusic(): Promise<void>;
-  appWindow: Window;
-}
-
-export function SampleMusicButton({ queueSampleMusic, appWindow }: SampleMusicButtonProps) {
+export function SampleMusicButton({ appWindow }: { appWindow: Window }) {
   const [isBusy, setIsBusy] = useState(false);
-  const [message, setMessage] = useState('');
+  const [errorMessage, setErrorMessage] = useState('');
 
   async function addSampleMusic(): Promise<void> {
     setIsBusy(true);
+    setErrorMessage('');
     try {
-      await queueSampleMusic();
-      appWindow.focus();
-      setMessage('Now tap “Add music” in the app: it picks the sample tracks.');
+      await appWindow.importSampleMusic();
     } catch (error) {
-      setMessage(`Sample music needs the ffmpeg program. ${getErrorDetail(error)}`);
+      setErrorMessage(`Check that the ffmpeg program is installed. ${getErrorDetail(error)}`);
     }
     setIsBusy(false);
   }
@@ -28,7 +22,7 @@ export function SampleMusicButton({ queueSampleMusic, appWindow }: SampleMusicBu
       <button className="primary" disabled={isBusy} onClick={addSampleMusic}>
         {isBusy ? 'Synthesizing…' : 'Add sample music'}
       </button>
-      {message && <p role="status">{message}</p>}
+      {errorMessage && <p role="alert">{errorMessage}</p>}
     </section>
   );
 }

@@ -31,8 +31,8 @@ export interface HostServices extends Omit<
   mediaFiles: Omit<Services['mediaFiles'], `pick${string}`>;
   preview: {
     dataDirectory: string;
-    /** Resolves to the files that `queueSampleMusic` queued, and empties the queue. */
-    takeQueuedFiles(): Promise<PickedFile[]>;
+    /** Resolves to the sample tracks, as if the user had picked them. */
+    getSampleFiles(): Promise<PickedFile[]>;
   };
 }
 
@@ -68,8 +68,6 @@ export interface ControlFunctions {
   getRequests(): StandInRequests;
   setModes(modes: Partial<StandInModes>): void;
   sendMediaCommand(command: MediaCommand): void;
-  /** Makes the app's next "Add music" pick the sample tracks, without a file chooser. */
-  queueSampleMusic(): Promise<void>;
 }
 
 export interface ControlEvents {

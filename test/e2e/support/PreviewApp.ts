@@ -1,13 +1,16 @@
 import { readFileSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { createAudioFile, createImageFile, type AudioFileOptions } from '@test/fixtures/audioFiles';
 
 import { getUploadPath } from '../../../dev/host/uploads';
 import type { CoverName } from '../../../dev/samples/covers';
 import { HostProcess } from './HostProcess';
+
+/** That of the slider library, whose thumb stays inside the track. */
+const SLIDER_THUMB_SIZE = 20;
 
 /** The app in a page, with its own host, data directory and fixture directory. */
 export class PreviewApp {
@@ -61,15 +64,32 @@ export class PreviewApp {
   }
 
   /** Picks the files with the Library's "Add music". The import continues afterwards. */
-  importFiles(filePaths: string[]): Promise<void> {
-    return this.chooseFiles(this.getAddMusicButton(), filePaths);
+  async importFiles(filePaths: string[]): Promise<void> {
+    const menuButton = this.page.getByRole('button', { name: 'Add to library' });
+    const addButton = this.page.getByRole('button', { name: 'Add music' });
+    await menuButton.or(addButton).first().waitFor();
+    if (await menuButton.isVisible()) {
+      await menuButton.click();
+    }
+    await this.chooseFiles(this.page.getByText('Add music', { exact: true }), filePaths);
   }
 
-  /** Imports the sample tracks from the Library. */
-  async importSampleMusic(): Promise<void> {
-    await this.host.queueSampleMusic();
-    await this.getAddMusicButton().click();
-    await expect(this.page.getByText('Evening Tide')).toBeVisible();
+  /** Adds the sample tracks to the library, from any screen. */
+  importSampleMusic(): Promise<void> {
+    return this.page.evaluate(() => window.importSampleMusic());
+  }
+
+  /** Drags the slider with the accessibility `label` to `fraction` (0 to 1) of its range. */
+  async setSlider(label: string, fraction: number): Promise<void> {
+    const slider = this.page.getByRole('slider', { name: label, exact: true });
+    await slider.hover();
+    const { x, y, width, height } = await slider.evaluate((element) =>
+      element.getBoundingClientRect(),
+    );
+    const targetX = x + SLIDER_THUMB_SIZE / 2 + (width - SLIDER_THUMB_SIZE) * fraction;
+    await this.page.mouse.down();
+    await this.page.mouse.move(targetX, y + height / 2, { steps: 3 });
+    await this.page.mouse.up();
   }
 
   /** Returns the copy of a chosen fixture that stands for the user's file on the phone. */
@@ -88,10 +108,6 @@ export class PreviewApp {
 
   async stop(): Promise<void> {
     await this.page.goto('about:blank').finally(() => this.hostProcess.kill());
-  }
-
-  private getAddMusicButton(): Locator {
-    return this.page.getByRole('button', { name: 'Add music' }).last();
   }
 
   private async openPage(): Promise<void> {
