@@ -1,0 +1,160 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { buildEngineOrThrow } from '../../../dev/engine/buildEngine';
+import { createToneFile, decodeFile, measureTone, TONE_RMS } from './toneFiles';
+
+const BUILD_TIMEOUT_MS = 900_000;
+const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
+
+let directory;
+
+const resolvePath = (name) => path.join(directory, name);
+
+/** Runs in `directory`, to which every path of these tests is relative. */
+function runCli(...args) {
+  const npmArgs = ['run', '-s', '--prefix', PROJECT_DIRECTORY, 'cli', '--', ...args];
+  const { status, stdout, stderr } = spawnSync('npm', npmArgs, {
+    cwd: directory,
+    encoding: 'utf8',
+  });
+  return { status, stdout, result: JSON.parse(status === 0 ? stdout : stderr) };
+}
+
+function runWithJson(command, input) {
+  fs.writeFileSync(resolvePath('input.json'), JSON.stringify(input));
+  return runCli(command, 'input.json');
+}
+
+beforeAll(async () => {
+  await buildEngineOrThrow();
+  directory = fs.mkdtempSync(path.join(os.tmpdir(), 'undertone-cli-'));
+  createToneFile(resolvePath('tone.flac'), { durationSeconds: 4, tags: { artist: 'AC/DC' } });
+  createToneFile(resolvePath('short.wav'), { durationSeconds: 0.5 });
+}, BUILD_TIMEOUT_MS);
+
+afterAll(() => fs.rmSync(directory, { recursive: true }));
+
+describe('main', () => {
+  it('exits with 1 and prints only the error for an unknown command', () => {
+    expect(runCli('play')).toEqual({
+      status: 1,
+      stdout: '',
+      result: { code: 'INVALID_ARGUMENT', message: expect.stringContaining('probe-tracks') },
+    });
+  });
+});
+
+describe('probe-tracks', () => {
+  it('gives one entry per file, also for an unreadable one', () => {
+    expect(runCli('probe-tracks', 'gone.mp3', 'tone.flac').result).toMatchObject([
+      { error: { code: 'FILE_NOT_FOUND' } },
+      {
+        title: null,
+        artist: 'AC/DC',
+        album: null,
+        comment: null,
+        hasCover: false,
+        lyrics: null,
+        durationMs: 4000,
+      },
+    ]);
+  });
+});
+
+describe('record-playback', () => {
+  const startPlayback = { timeMs: 0, method: 'startPlayback', args: [] };
+  const recordPlayback = (fields) =>
+    runWithJson('record-playback', {
+      trackPaths: ['tone.flac'],
+      outputPath: 'recording.wav',
+      durationMs: 2000,
+      commands: [startPlayback],
+      ...fields,
+    });
+
+  it('records exactly durationMs', () => {
+    recordPlayback({ durationMs: 105 });
+
+    expect(decodeFile(resolvePath('recording.wav'))).toHaveLength(105 * 96);
+  });
+
+  it('applies a command at its time', () => {
+    recordPlayback({
+      commands: [startPlayback, { timeMs: 1000, method: 'setBalance', args: [0, 1] }],
+    });
+
+    const samples = decodeFile(resolvePath('recording.wav'));
+    expect(measureTone(samples, 0, 900, 1000).rms).toBeCloseTo(TONE_RMS, 1);
+    expect(measureTone(samples, 0, 1900, 2000).rms).toBe(0);
+  });
+
+  it('plays the tracks in order', () => {
+    const { result } = recordPlayback({
+      trackPaths: ['short.wav', 'short.wav', 'short.wav'],
+      durationMs: 2500,
+    });
+
+    expect(result.events.filter(({ name }) => name === 'onEnded')).toMatchObject([
+      { playbackId: 0, nextPlaybackId: 1 },
+      { playbackId: 1, nextPlaybackId: 2 },
+      { playbackId: 2, nextPlaybackId: null },
+    ]);
+  });
+
+  it('names an invalid argument of a command', () => {
+    const commands = [{ timeMs: 0, method: 'setEffect', args: [{ speed: 3 }, 80] }];
+
+    expect(recordPlayback({ commands }).result).toEqual({
+      code: 'INVALID_ARGUMENT',
+      message: expect.stringContaining('commands[0].args[0].speed'),
+    });
+  });
+
+  it('refuses to overwrite an input', () => {
+    const { result } = recordPlayback({ trackPaths: ['short.wav'], outputPath: './short.wav' });
+
+    expect(result.code).toBe('INVALID_ARGUMENT');
+  });
+});
+
+describe('export-track', () => {
+  const exportTrack = (fields) =>
+    runWithJson('export-track', { inputPath: 'tone.flac', format: 'wav', ...fields });
+
+  it('applies the effect', () => {
+    exportTrack({ outputPath: 'octave.wav', effect: { pitchSemitones: 12 } });
+
+    const samples = decodeFile(resolvePath('octave.wav'));
+    expect(measureTone(samples, 0, 1000, 2000).frequencyHz).toBeCloseTo(880, -1);
+  });
+
+  it('reports the length without the skipped time', () => {
+    const segments = [{ startMs: 1000, endMs: 2500, isSkip: true }];
+
+    const { result } = exportTrack({ outputPath: 'skipped.wav', segments });
+
+    expect(result).toMatchObject({ durationMs: 2500, elapsedMs: expect.any(Number) });
+  });
+
+  it('encodes at 192 kbps by default', () => {
+    exportTrack({ outputPath: 'default.mp3', format: 'mp3' });
+
+    const args = ['-v', 'error', '-show_streams', '-of', 'json', resolvePath('default.mp3')];
+    expect(JSON.parse(execFileSync('ffprobe', args)).streams[0].bit_rate).toBe('192000');
+  });
+
+  it('never overwrites a file', () => {
+    fs.writeFileSync(resolvePath('existing.wav'), 'earlier content');
+
+    expect(exportTrack({ outputPath: 'existing.wav' }).status).toBe(1);
+    expect(fs.readFileSync(resolvePath('existing.wav'), 'utf8')).toBe('earlier content');
+  });
+
+  it('names a misspelled field', () => {
+    const { result } = exportTrack({ outputPath: 'unused.wav', effect: { sped: 2 } });
+
+    expect(result).toEqual({ code: 'INVALID_ARGUMENT', message: expect.stringContaining('sped') });
+  });
+});
