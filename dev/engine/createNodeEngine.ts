@@ -13,7 +13,7 @@ export interface NodeEngine {
   /** Pulls interleaved stereo as a sound card would; silence while the stream is stopped. */
   renderFrames(frameCount: number): Float32Array;
   getUnderrunCount(): number;
-  /** Blocks until calls are applied and decoding has caught up, to pull faster than real time. */
+  /** Blocks until calls are applied and 200 ms are decoded, to pull faster than real time. */
   waitUntilIdle(): void;
   /** Cancels running jobs and joins the engine's threads. The process stays alive until then. */
   dispose(): void;

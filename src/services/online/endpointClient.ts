@@ -1,6 +1,6 @@
-import { nanoid } from 'nanoid/non-secure';
 import type { z } from 'zod';
 import { AppError, getErrorDetail } from '@/domain/errors';
+import { createId } from '@/domain/id';
 import type { FileSystem } from '@/services/fileSystem/fileSystem';
 import { getBaseUrl, hasSameHttpsOrigin } from './endpointUrl';
 import { type EndpointRequest, fetchFromEndpoint, type SizeLimit } from './fetchFromEndpoint';
@@ -60,7 +60,7 @@ export function createEndpointClient(options: EndpointOptions): EndpointClient {
   async function saveBody(body: HttpBody): Promise<string> {
     await staleDownloadCleanup;
     await fileSystem.createDirectory(downloadDirectory);
-    const path = `${downloadDirectory}/${nanoid()}`;
+    const path = `${downloadDirectory}/${createId()}`;
     try {
       await body.writeToFile(path);
     } catch (error) {
