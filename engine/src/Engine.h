@@ -15,7 +15,7 @@ namespace undertone {
 struct EngineContext;
 
 // The facade behind both bindings. It takes the methods of specs/NativeAudioEngine.ts by name, with
-// runtime-independent values, so that arguments are parsed and validated in one place. Any thread
+// runtime-independent values, so that arguments are parsed in one place. Any thread
 // but the audio thread may call it.
 class Engine {
  public:
@@ -29,7 +29,8 @@ class Engine {
   // Stops the output, cancels the jobs and joins every thread. No callback runs afterwards.
   ~Engine();
 
-  // Does not block. Throws EngineError for an invalid argument.
+  // Does not block. Throws EngineError for an argument of the wrong type; a value out of range
+  // becomes an onError event.
   void runCommand(std::string_view name, Value::Array arguments);
 
   // Neither blocks nor throws; every failure goes to `onOutcome`.

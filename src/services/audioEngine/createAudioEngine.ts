@@ -13,7 +13,10 @@ function convertToAppError(error: unknown): AppError {
     : new AppError('INTERNAL', message);
 }
 
-/** Adapts either native binding to the app's interface. An invalid argument throws `AppError`. */
+/**
+ * Adapts either native binding to the app's interface. A method without a result throws `AppError`
+ * for an argument of the wrong type or NaN, and emits `onError` for a number out of range.
+ */
 export function createAudioEngine(native: NativeEngine): AudioEngine {
   function wrapCommand<Args extends unknown[]>(method: (...args: Args) => void) {
     return (...args: Args): void => {

@@ -155,17 +155,26 @@ describe('a method without a result', () => {
     ['seek', ['5']],
     ['seek', []],
     ['setBalance', [Infinity, 1]],
-    ['setBalance', [2, 1]],
-    ['setEffect', [{ ...NEUTRAL_EFFECT, speed: 0 }, 80]],
     ['setEffect', [cyclicObject, 80]],
     ['setEffect', [null, 80]],
-    ['setSegments', [[{ startMs: 500, endMs: 100, isSkip: true }]]],
-    ['setLayer', ['rain', -1, true]],
     ['setSleepTimer', [{ mode: 'never' }]],
   ])('%s throws for %o', (method, args) => {
     expect(() => audioEngine[method](...args)).toThrow(
       expect.objectContaining({ code: 'INVALID_ARGUMENT' }),
     );
+  });
+
+  it.each([
+    ['setBalance', [2, 1]],
+    ['setEffect', [{ ...NEUTRAL_EFFECT, speed: 0 }, 80]],
+    ['setSegments', [[{ startMs: 500, endMs: 100, isSkip: true }]]],
+    ['setLayer', ['rain', -1, true]],
+  ])('%s emits onError for the out-of-range %o', async (method, args) => {
+    const error = waitForEvent('onError');
+
+    audioEngine[method](...args);
+
+    expect(await error).toMatchObject({ code: 'INVALID_ARGUMENT', playbackId: null });
   });
 });
 
