@@ -1,4 +1,6 @@
-import { appendFile, writeFile } from 'react-native-fs';
+import RNFS from 'react-native-fs';
+import { getContentPath } from '../fileSystem/phonePaths';
+import { throwFileError } from '../phoneErrors';
 import type { HttpBody, HttpResponseHead, HttpTransport } from './httpTransport';
 
 const WRITE_CHUNK_BYTES = 1024 * 1024;
@@ -14,11 +16,11 @@ function readBlob(blob: Blob, method: 'readAsText' | 'readAsDataURL'): Promise<s
 
 /** The blob stays in native memory; only one chunk at a time passes through JavaScript. */
 async function writeBlob(blob: Blob, path: string): Promise<void> {
-  await writeFile(path, '');
+  await RNFS.writeFile(path, '');
   for (let offset = 0; offset < blob.size; offset += WRITE_CHUNK_BYTES) {
     const chunk = blob.slice(offset, Math.min(offset + WRITE_CHUNK_BYTES, blob.size));
     const dataUrl = await readBlob(chunk, 'readAsDataURL');
-    await appendFile(path, dataUrl.slice(dataUrl.lastIndexOf(',') + 1), 'base64');
+    await RNFS.appendFile(path, dataUrl.slice(dataUrl.lastIndexOf(',') + 1), 'base64');
   }
 }
 
@@ -38,7 +40,7 @@ function getBody(request: XMLHttpRequest): HttpBody {
   return {
     sizeBytes: blob.size,
     readText: () => readBlob(blob, 'readAsText'),
-    writeToFile: (path) => writeBlob(blob, path),
+    writeToFile: (path) => writeBlob(blob, getContentPath(path)).catch(throwFileError),
   };
 }
 

@@ -147,18 +147,21 @@ describe('setNextTrack', () => {
 });
 
 describe('a method without a result', () => {
-  const cyclicObject = {};
-  cyclicObject.speed = cyclicObject;
+  it('throws for a cyclic object', () => {
+    const effect = {};
+    effect.speed = effect;
+
+    expect(() => audioEngine.setEffect(effect, 80)).toThrow('effect.speed must be a number');
+  });
 
   it.each([
     ['seek', [NaN]],
     ['seek', ['5']],
     ['seek', []],
     ['setBalance', [Infinity, 1]],
-    ['setEffect', [cyclicObject, 80]],
     ['setEffect', [null, 80]],
     ['setSleepTimer', [{ mode: 'never' }]],
-  ])('%s throws for %o', (method, args) => {
+  ])('%s throws for %j', (method, args) => {
     expect(() => audioEngine[method](...args)).toThrow(
       expect.objectContaining({ code: 'INVALID_ARGUMENT' }),
     );
@@ -169,7 +172,7 @@ describe('a method without a result', () => {
     ['setEffect', [{ ...NEUTRAL_EFFECT, speed: 0 }, 80]],
     ['setSegments', [[{ startMs: 500, endMs: 100, isSkip: true }]]],
     ['setLayer', ['rain', -1, true]],
-  ])('%s emits onError for the out-of-range %o', async (method, args) => {
+  ])('%s emits onError for the out-of-range %j', async (method, args) => {
     const error = waitForEvent('onError');
 
     audioEngine[method](...args);
@@ -256,14 +259,20 @@ describe('getWaveform', () => {
 });
 
 describe('export', () => {
-  /** Opening a named pipe blocks until it has a writer, which keeps an export running. */
-  function startBlockedExport(name) {
-    const pipePath = path.join(directory, `${name}.pipe`);
-    execFileSync('mkfifo', [pipePath]);
-    const request = createExportRequest(name, { source: { path: pipePath } });
-    const failure = audioEngine.export(request).catch(() => undefined);
-    return () => Promise.all([fs.promises.writeFile(pipePath, ''), failure]);
-  }
+  let longPath;
+
+  beforeAll(() => {
+    longPath = path.join(directory, 'hour.flac');
+    const silence = ['-f', 'lavfi', '-i', 'anullsrc=r=8000:cl=mono:n=8000:d=3600'];
+    execFileSync('ffmpeg', ['-v', 'error', ...silence, longPath]);
+  });
+
+  /** Renders two hours of audio, so it is still running when its test cancels it. */
+  const createLongRequest = (outputName) =>
+    createExportRequest(outputName, {
+      source: { path: longPath },
+      effect: { ...NEUTRAL_EFFECT, speed: 0.5, reverbMix: 50 },
+    });
 
   it('resolves to the length and size of the output', async () => {
     const request = createExportRequest('fast.wav', { effect: { ...NEUTRAL_EFFECT, speed: 2 } });
@@ -283,21 +292,26 @@ describe('export', () => {
   });
 
   it('does not delay readTags', async () => {
-    const unblockExport = startBlockedExport('blocked.wav');
+    const exports = Array.from({ length: 8 }, (_, index) =>
+      audioEngine.export(createLongRequest(`long${index}.wav`)),
+    );
 
-    const metadata = await audioEngine.readTags({ path: tonePath }, null).finally(unblockExport);
+    const firstResult = await Promise.race([
+      ...exports,
+      audioEngine.readTags({ path: tonePath }, null),
+    ]);
 
-    expect(metadata.title).toBe(TITLE);
+    expect(firstResult.title).toBe(TITLE);
   });
 
   it('rejects with CANCELLED and leaves no file after cancelExport', async () => {
-    const unblockExport = startBlockedExport('first.wav');
-    const request = createExportRequest('second.wav');
+    const request = createLongRequest('cancelled.wav');
     const result = audioEngine.export(request);
+    await waitForEvent('onExportProgress');
 
     audioEngine.cancelExport(request.jobId);
 
-    await expect(result.finally(unblockExport)).rejects.toMatchObject({ code: 'CANCELLED' });
+    await expect(result).rejects.toMatchObject({ code: 'CANCELLED' });
     expect(fs.existsSync(request.outputPath)).toBe(false);
   });
 });

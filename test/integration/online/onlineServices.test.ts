@@ -6,23 +6,20 @@ import { AppError } from '@/domain/errors';
 import { createOnlineServices } from '@/services/online/createOnlineServices';
 import { MEGABYTE } from '@/services/online/endpointClient';
 import { TIMEOUT_MS } from '@/services/online/fetchFromEndpoint';
+import { createNodeFileSystem } from '../../../dev/node/nodeFileSystem';
 import { nodeHttpTransport, startHttpsServer } from './httpsServer';
 
 const LYRICS = [{ id: '1', preview: 'Low sun', text: '[00:05.00]Low sun über Kyōto' }];
 
-let cacheDirectory;
+let rootDirectory;
+let fileSystem;
+let downloadDirectory;
 let server;
 let handleRequest;
 
-const listDownloads = () => fs.readdirSync(path.join(cacheDirectory, 'downloads'));
+const listDownloads = () => fs.readdirSync(downloadDirectory);
 
 function createServices(overrides = {}) {
-  const fileSystem = {
-    cacheDirectory,
-    createDirectory: (directory) => fs.promises.mkdir(directory, { recursive: true }),
-    listFiles: async (directory) => fs.readdirSync(directory).map((name) => ({ name })),
-    deleteFile: (filePath) => fs.promises.rm(filePath, { force: true }),
-  };
   const endpointUrl = `${server.url}/v1`;
   return createOnlineServices({
     endpointUrl,
@@ -69,8 +66,10 @@ function createObservedTransport() {
 
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
-  cacheDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'undertone-online-'));
-  fs.mkdirSync(path.join(cacheDirectory, 'downloads'));
+  rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'undertone-online-'));
+  fileSystem = createNodeFileSystem(rootDirectory);
+  downloadDirectory = path.join(fileSystem.cacheDirectory, 'downloads');
+  fs.mkdirSync(downloadDirectory, { recursive: true });
   handleRequest = jest.fn();
   server = await startHttpsServer(handleRequest);
 });
@@ -78,7 +77,7 @@ beforeEach(async () => {
 afterEach(async () => {
   jest.useRealTimers();
   await server.close();
-  fs.rmSync(cacheDirectory, { recursive: true });
+  fs.rmSync(rootDirectory, { recursive: true });
 });
 
 describe('lyricsSource.search', () => {
@@ -310,7 +309,7 @@ describe('ambientFetcher.download', () => {
   });
 
   it('deletes the files that a killed process left', async () => {
-    fs.writeFileSync(path.join(cacheDirectory, 'downloads/partial'), 'ra');
+    fs.writeFileSync(path.join(downloadDirectory, 'partial'), 'ra');
     respondWith('rain');
 
     const filePath = await downloadSound();
