@@ -8,12 +8,16 @@ namespace {
 
 constexpr int kOnsetBlocksPerHop = 8;
 
+// Grains stay contiguous until their center is this far past an onset. Stretching while the attack
+// is still prominent in the analysis window would smear it into an echo.
+constexpr double kAttackHops = 1.5;
+
 // In frames. Covers the rounding of a grain's position and the resampler's move to a whole frame.
 constexpr double kUnstretchedTolerance = 1.5;
 
 // Bounds of a hop relative to the map's, while the grains return to the map.
-constexpr double kMinCatchUpFactor = 0.25;
-constexpr double kMaxCatchUpFactor = 2;
+constexpr double kMinCatchUpFactor = 0.5;
+constexpr double kMaxCatchUpFactor = 1.5;
 
 }  // namespace
 
@@ -51,7 +55,8 @@ Grain GrainScheduler::chooseGrain(SourceBuffer& source, double mappedCenter, dou
                               kMaxCatchUpFactor * mappedHop));
   const int64_t searchEndIndex = std::max(freeCenter, contiguousCenter) +
                                  std::max<int64_t>(std::llround(mappedHop), windowSize_ / 2);
-  onsetSearchIndex_ = std::max(onsetSearchIndex_, sourceCenter_ - hopSize_);
+  onsetSearchIndex_ =
+      std::max(onsetSearchIndex_, sourceCenter_ - std::lround(kAttackHops * hopSize_));
 
   while (const auto onset = onsetDetector_.findOnset(source, onsetSearchIndex_, searchEndIndex)) {
     // Output frames from this grain's center to where the map puts the onset.

@@ -12,7 +12,7 @@ namespace undertone {
 namespace {
 
 // Lower values separate closer partials; higher values leak less between distant ones.
-constexpr double kKaiserBeta = 6;
+constexpr double kKaiserBeta = 5.3;
 
 }  // namespace
 

@@ -20,8 +20,7 @@ void OnsetDetector::reset(int blockSize) noexcept {
   blockSize_ = blockSize;
   nextBlockIndex_ = 0;
   onsetIndex_.reset();
-  energies_.fill(0);
-  isRising_ = false;
+  fullBandHistory_ = highBandHistory_ = {};
 }
 
 std::optional<int64_t> OnsetDetector::findOnset(SourceBuffer& source, int64_t startIndex,
@@ -29,9 +28,10 @@ std::optional<int64_t> OnsetDetector::findOnset(SourceBuffer& source, int64_t st
   if (onsetIndex_ && *onsetIndex_ < startIndex) {
     onsetIndex_.reset();
   }
-  nextBlockIndex_ = std::max(nextBlockIndex_, startIndex);
+  // After a gap in the scan, the blocks before `startIndex` refill the histories.
+  nextBlockIndex_ = std::max(nextBlockIndex_, startIndex - kHistoryBlockCount * blockSize_);
   while (!onsetIndex_ && nextBlockIndex_ <= endIndex) {
-    if (pushEnergy(measureBlockEnergy(source))) {
+    if (scanBlock(source) && nextBlockIndex_ >= startIndex) {
       onsetIndex_ = nextBlockIndex_;
     }
     nextBlockIndex_ += blockSize_;
@@ -39,17 +39,22 @@ std::optional<int64_t> OnsetDetector::findOnset(SourceBuffer& source, int64_t st
   return onsetIndex_;
 }
 
-float OnsetDetector::measureBlockEnergy(SourceBuffer& source) noexcept {
+bool OnsetDetector::scanBlock(SourceBuffer& source) noexcept {
   source.copyFrames(nextBlockIndex_ - 1, std::span(frames_).first(blockSize_ + 1));
-  Float4 energy{};
+  Float4 fullBandEnergy{};
+  Float4 highBandEnergy{};
   for (int index = 0; index < blockSize_; index += 2) {
-    const Float4 difference = loadFloat4(&frames_[index + 1]) - loadFloat4(&frames_[index]);
-    energy += difference * difference;
+    const Float4 samples = loadFloat4(&frames_[index + 1]);
+    const Float4 differences = samples - loadFloat4(&frames_[index]);
+    fullBandEnergy += samples * samples;
+    highBandEnergy += differences * differences;
   }
-  return sumLanes(energy) / static_cast<float>(blockSize_);
+  const bool isFullBandOnset = fullBandHistory_.pushEnergy(sumLanes(fullBandEnergy) / blockSize_);
+  const bool isHighBandOnset = highBandHistory_.pushEnergy(sumLanes(highBandEnergy) / blockSize_);
+  return isFullBandOnset || isHighBandOnset;
 }
 
-bool OnsetDetector::pushEnergy(float energy) noexcept {
+bool OnsetDetector::EnergyHistory::pushEnergy(float energy) noexcept {
   const float background =
       *std::max_element(energies_.begin(), energies_.end() - kAttackBlockCount);
   std::copy(energies_.begin() + 1, energies_.end(), energies_.begin());

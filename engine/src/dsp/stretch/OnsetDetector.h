@@ -10,7 +10,8 @@
 
 namespace undertone {
 
-// Finds attacks, one at a time, as jumps in the high-frequency energy of blocks of about 3 ms.
+// Finds attacks, one at a time, as jumps in the energy of blocks of about 3 ms: over all
+// frequencies, for a kick drum under cymbals, and at high frequencies, for a cymbal over a bass.
 // Only the constructor allocates. Not thread-safe.
 class OnsetDetector {
  public:
@@ -25,17 +26,29 @@ class OnsetDetector {
                                    int64_t endIndex) noexcept;
 
  private:
-  float measureBlockEnergy(SourceBuffer& source) noexcept;
-  // Records the next block's energy and returns whether an attack begins in that block.
-  bool pushEnergy(float energy) noexcept;
+  // Longer than the period of the lowest note, whose pulses are not onsets.
+  static constexpr int kHistoryBlockCount = 14;
+
+  class EnergyHistory {
+   public:
+    // Records the next block's energy and returns whether an attack begins in that block.
+    bool pushEnergy(float energy) noexcept;
+
+   private:
+    // Oldest first.
+    std::array<float, kHistoryBlockCount> energies_{};
+    bool isRising_ = false;
+  };
+
+  // Returns whether an attack begins in the block at `nextBlockIndex_`.
+  bool scanBlock(SourceBuffer& source) noexcept;
 
   std::vector<StereoFrame> frames_;
   int blockSize_ = 0;
   int64_t nextBlockIndex_ = 0;
   std::optional<int64_t> onsetIndex_;
-  // Oldest first. Longer than the period of the lowest note, whose pulses are not onsets.
-  std::array<float, 14> energies_{};
-  bool isRising_ = false;
+  EnergyHistory fullBandHistory_;
+  EnergyHistory highBandHistory_;
 };
 
 }  // namespace undertone
