@@ -52,7 +52,7 @@ TEST_P(TransitionTest, HasNoClickOrLevelDip) {
     for (const double fadeMs : {0.0, 300.0}) {
       const Signal output = renderTransition(setRates, fadeMs);
 
-      EXPECT_LT(measureDiscontinuity(skipStart(output)), 4 * getClickThreshold());
+      EXPECT_LT(measureDiscontinuity(skipStart(output)), getClickThreshold());
       EXPECT_LT(measureLevelDeviation(output, kToneAmplitude, kSampleRate), 1);
     }
   }

@@ -27,11 +27,13 @@ class RateRamp {
     remainingFrameCount_ = std::max(remainingFrameCount_ - frameCount, 0);
   }
 
-  Rates getRates() const noexcept {
-    if (remainingFrameCount_ == 0) {
+  // Returns the rates `frameOffset` frames from now.
+  Rates getRates(int frameOffset = 0) const noexcept {
+    if (frameOffset >= remainingFrameCount_) {
       return target_;
     }
-    const double startWeight = static_cast<double>(remainingFrameCount_) / frameCount_;
+    const double startWeight =
+        static_cast<double>(remainingFrameCount_ - frameOffset) / frameCount_;
     return {std::lerp(target_.speed, start_.speed, startWeight),
             std::lerp(target_.pitchRatio, start_.pitchRatio, startWeight)};
   }

@@ -14,6 +14,10 @@ constexpr double kMaxRate = 2;
 // A pitch this close to the speed's is plain resampling; templates round their pitch.
 constexpr double kResamplingToleranceSemitones = 0.01;
 
+// A grain is scheduled about 35 ms before it is heard. During a ramp, the rates halfway there
+// predict its position.
+constexpr double kPredictionSeconds = 0.018;
+
 Rates createRates(double speed, double pitchSemitones) {
   speed = std::clamp(speed, kMinRate, kMaxRate);
   if (std::abs(pitchSemitones - 12 * std::log2(speed)) <= kResamplingToleranceSemitones) {
@@ -91,6 +95,7 @@ size_t TimeStretcher::getRequiredFrameCount(size_t outputFrameCount) const noexc
 // source position, which depends on the speed alone.
 void TimeStretcher::renderBlock(FrameSource& source) noexcept {
   const Rates rates = ramp_.getRates();
+  const Rates predictedRates = ramp_.getRates(std::lround(kPredictionSeconds * outputSampleRate_));
   ramp_.advanceFrames(static_cast<int>(block_.size()));
   blockPosition_ = getSourcePosition();
   blockOffset_ = 0;
@@ -99,7 +104,7 @@ void TimeStretcher::renderBlock(FrameSource& source) noexcept {
   vocoder_.setSource(source);
   vocoder_.setTimeMap({.outputPosition = resampler_.getInputPosition(),
                        .sourcePosition = blockPosition_,
-                       .rate = rates.speed / rates.pitchRatio});
+                       .rate = predictedRates.speed / predictedRates.pitchRatio});
   resampler_.renderBlock(vocoder_, rates.pitchRatio * sampleRateRatio_, block_);
 }
 
