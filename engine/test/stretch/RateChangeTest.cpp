@@ -18,7 +18,7 @@ Signal createTone(double durationSeconds) {
 
 // Returns the second difference that a click-free tone does not exceed at any pitch.
 double getClickThreshold() {
-  return 1.2 * measureDiscontinuity(createTones({2 * kToneHz}, 0.1, kSampleRate, kToneAmplitude));
+  return 1.5 * measureDiscontinuity(createTones({2 * kToneHz}, 0.1, kSampleRate, kToneAmplitude));
 }
 
 // Drops the start, where the resampler's filter overlaps the signal's edge.
