@@ -7,6 +7,7 @@ const esModulePackages = [
   'lucide-react-native',
   'nanoid',
   'p-limit',
+  'plist',
   'standard-navigation',
   'yocto-queue',
 ];
