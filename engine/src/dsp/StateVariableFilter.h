@@ -19,27 +19,32 @@ class StateVariableFilter {
     const float normalizedCutoff = std::min(cutoffHz / static_cast<float>(sampleRate), 0.49f);
     const float integratorGain = std::tan(std::numbers::pi_v<float> * normalizedCutoff);
     damping_ = 1 / quality;
-    a1_ = 1 / (1 + integratorGain * (integratorGain + damping_));
-    a2_ = integratorGain * a1_;
-    a3_ = integratorGain * a2_;
+    const float scale = 2 / (1 + integratorGain * (integratorGain + damping_));
+    bandFeedback_ = scale - 1;
+    bandInputGain_ = scale * integratorGain;
+    lowInputGain_ = bandInputGain_ * integratorGain;
   }
 
   void resetState() { bandState_ = lowState_ = {}; }
 
   StereoFrame filterFrame(StereoFrame input, FilterType type) {
     const StereoFrame difference = input - lowState_;
-    const StereoFrame band = bandState_ * a1_ + difference * a2_;
-    const StereoFrame low = lowState_ + bandState_ * a2_ + difference * a3_;
-    bandState_ = band * 2 - bandState_;
-    lowState_ = low * 2 - lowState_;
+    // The outputs derive from the states, not the reverse, which shortens the serial dependency.
+    const StereoFrame nextBandState = bandState_ * bandFeedback_ + difference * bandInputGain_;
+    const StereoFrame nextLowState =
+        lowState_ + bandState_ * bandInputGain_ + difference * lowInputGain_;
+    const StereoFrame band = (bandState_ + nextBandState) * 0.5f;
+    const StereoFrame low = (lowState_ + nextLowState) * 0.5f;
+    bandState_ = nextBandState;
+    lowState_ = nextLowState;
     return type == FilterType::kLowPass ? low : input - band * damping_ - low;
   }
 
  private:
   float damping_ = 0;
-  float a1_ = 0;
-  float a2_ = 0;
-  float a3_ = 0;
+  float bandFeedback_ = 0;
+  float bandInputGain_ = 0;
+  float lowInputGain_ = 0;
   StereoFrame bandState_;
   StereoFrame lowState_;
 };

@@ -20,7 +20,7 @@ using FrameReader = std::function<size_t(std::span<StereoFrame>)>;
 void encodeSerially(const FrameReader& readFrames, const OutputProperties& properties,
                     const File& output, const std::atomic<bool>& isCancelled);
 
-// Uses one MP3 encoder per core, on overlapping chunks, at the quality of a single encoder.
+// Runs several MP3 encoders on overlapping chunks, at the quality of a single encoder.
 void encodeMp3InParallel(const FrameReader& readFrames, const OutputProperties& properties,
                          const File& output, const std::atomic<bool>& isCancelled);
 

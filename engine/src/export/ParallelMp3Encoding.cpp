@@ -15,8 +15,8 @@ namespace {
 constexpr size_t kOverlapPacketCount = kMp3WarmUpPacketCount + 32;
 constexpr size_t kOverlapFrameCount = kOverlapPacketCount * kMp3PacketFrameCount;
 constexpr size_t kStrideFrameCount = 10 * kMp3PaddingPeriod * kMp3PacketFrameCount;
-// Each chunk in progress holds 5 MB.
-constexpr unsigned kMaxThreadCount = 4;
+// Three encoders keep up with the renderer, and each holds a chunk of 5 MB.
+constexpr unsigned kMaxThreadCount = 3;
 
 // A stride of frames, preceded by the last kOverlapFrameCount frames of the chunk before it.
 struct EncodedChunk {
