@@ -1,5 +1,6 @@
 #include "support/AudioFiles.h"
 
+#include <algorithm>
 #include <cstdio>
 #include <cstdlib>
 #include <fstream>
@@ -48,6 +49,18 @@ std::string readBytes(const std::string& path) {
 
 void writeBytes(const std::string& path, const std::string& bytes) {
   std::ofstream(path, std::ios::binary) << bytes;
+}
+
+std::string corruptBytes(std::string bytes, std::mt19937& random) {
+  const size_t headerBytes = std::min<size_t>(bytes.size(), 1000);
+  for (const size_t range : {headerBytes, headerBytes, bytes.size(), bytes.size()}) {
+    const size_t offset = random() % range;
+    bytes[offset] = static_cast<char>(random());
+  }
+  if (random() % 4 == 0) {
+    bytes.resize(random() % bytes.size());
+  }
+  return bytes;
 }
 
 std::string runProgram(const std::vector<std::string>& arguments) {

@@ -1,6 +1,7 @@
 #pragma once
 
 #include <filesystem>
+#include <random>
 #include <string>
 #include <vector>
 
@@ -25,6 +26,9 @@ class TemporaryDirectory {
 
 std::string readBytes(const std::string& path);
 void writeBytes(const std::string& path, const std::string& bytes);
+
+// Overwrites a few bytes, half of them in the header, and truncates one result in four.
+std::string corruptBytes(std::string bytes, std::mt19937& random);
 
 // Runs a program and returns its standard output; throws when it fails.
 std::string runProgram(const std::vector<std::string>& arguments);
