@@ -80,7 +80,7 @@ export function TrackMenu({ track, isOpen, onClose, onLocateFile }: TrackMenuPro
     onPress: () => removeTrack().catch(showError),
   });
 
-  const subtitle = track.isMissing ? 'File not found. It was moved or deleted.' : undefined;
+  const subtitle = track.isMissing ? 'File not found: moved or deleted' : undefined;
   return (
     <ActionMenu
       isOpen={isOpen}

@@ -9,7 +9,7 @@ export const LIGHT_PALETTE = {
   text: '#161a16',
   secondaryText: '#5b615a',
   accent: '#17a34a',
-  accentText: '#0d7a42',
+  accentText: '#0c753f',
   accentFill: '#0d7a42',
   accentWash: '#17a34a14',
   onAccent: '#ffffff',
@@ -48,6 +48,9 @@ export const IMMERSIVE_PALETTE: Palette = {
   secondaryText: '#d3dad6',
   dangerText: '#ffc9c9',
 };
+
+/** The darkening of Now Playing's backdrop at which text keeps its contrast over a white cover. */
+export const BACKDROP_SCRIM_OPACITY = 0.75;
 
 /** Pairs of gradient stops for tracks without a cover. */
 export const COVER_GRADIENTS = [

@@ -57,7 +57,7 @@ describe('LibraryScreen', () => {
 
   it('sorts by the chosen order', async () => {
     const { stores } = await renderLibrary([{ title: 'A', durationMs: 900_000 }, 'B']);
-    await pressControl('Sort by: Recently added');
+    await pressControl('Sort by: Recent');
     await pressControl('Length', 'radio');
     await screen.findByRole('button', { name: 'Sort by: Length' });
     expect(stores.library.getState().tracks.map((track) => track.title)).toEqual(['B', 'A']);

@@ -16,7 +16,7 @@ import { useStores } from '@/hooks/useStores';
 import { useToasts } from '@/hooks/useToasts';
 
 const SORT_OPTIONS: Record<TrackSortOrder, { label: string; icon: LucideIcon }> = {
-  recent: { label: 'Recently added', icon: Clock },
+  recent: { label: 'Recent', icon: Clock },
   title: { label: 'Title', icon: ArrowDownAZ },
   artist: { label: 'Artist', icon: UserRound },
   album: { label: 'Album', icon: Disc3 },

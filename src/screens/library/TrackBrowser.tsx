@@ -68,7 +68,7 @@ export function TrackBrowser({ onLocateFile }: { onLocateFile(): void }) {
           onChangeText={setQuery}
         />
         <View style={styles.toolbar}>
-          <AppText size={13} color="secondaryText" style={styles.count}>
+          <AppText size={13} color="secondaryText" numberOfLines={1} style={styles.count}>
             {isComplete ? formatCount(tracks.length, 'track') : 'Loading…'}
           </AppText>
           <SortButton />
@@ -105,5 +105,5 @@ export function TrackBrowser({ onLocateFile }: { onLocateFile(): void }) {
 const styles = StyleSheet.create({
   controls: { gap: 10, paddingHorizontal: PAGE_PADDING, paddingBottom: 8 },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  count: { flexGrow: 1 },
+  count: { flexGrow: 1, flexShrink: 0 },
 });

@@ -2,10 +2,8 @@ import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { useCoverUri } from '@/hooks/useCoverUri';
+import { BACKDROP_SCRIM_OPACITY } from '@/theme/palettes';
 import { useTheme } from '@/theme/theme';
-
-/** The least darkening at which text keeps a contrast of 4.5:1 over a white cover. */
-const MIN_SCRIM_OPACITY = 0.74;
 
 /** The blurred cover, or soft accent glows when there is none. */
 export function Backdrop({ coverFileName }: { coverFileName: string | null }) {
@@ -17,7 +15,7 @@ export function Backdrop({ coverFileName }: { coverFileName: string | null }) {
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="backdropScrim" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0.4" stopColor={colors.page} stopOpacity={MIN_SCRIM_OPACITY} />
+            <Stop offset="0.4" stopColor={colors.page} stopOpacity={BACKDROP_SCRIM_OPACITY} />
             <Stop offset="0.85" stopColor={colors.page} stopOpacity={0.96} />
           </LinearGradient>
           <RadialGradient id="backdropGlow" cx="0.2" cy="0.1" r="0.75">

@@ -62,7 +62,7 @@ export function BalanceControl() {
       {/* Above the sliders, so that they stay under the finger when it appears. */}
       {isSilent && (
         <AppText role="alert" size={12} weight={500} color="dangerText" align="center">
-          Both ears are at 0%, so you won’t hear anything.
+          Both ears are at 0%. Raise one to hear.
         </AppText>
       )}
       <View style={styles.row}>

@@ -1,7 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useCallback, useEffect, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -12,7 +11,6 @@ import { useStore } from 'zustand';
 import { EffectChipRow } from '@/components/EffectChipRow';
 import { TrackMenu } from '@/components/TrackMenu';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Track } from '@/domain/track';
 import { useDismissDrag } from '@/hooks/useDismissDrag';
@@ -23,10 +21,10 @@ import type { ScreenProps } from '@/navigation/routes';
 import { IMMERSIVE_THEME, ThemeContext } from '@/theme/theme';
 import { PAGE_PADDING } from '@/theme/tokens';
 
-import { AmbientButtons } from './AmbientButtons';
 import { Backdrop } from './Backdrop';
 import { BalanceControl } from './BalanceControl';
 import { SeekBar } from './SeekBar';
+import { ShortcutRow } from './ShortcutRow';
 import { TrackCard } from './TrackCard';
 import { Transport } from './Transport';
 
@@ -54,7 +52,6 @@ function Header({ track, onClose }: { track: Track; onClose(): void }) {
 }
 
 function Controls({ track }: { track: Track }) {
-  const navigation = useNavigation();
   const { playerActions } = useStores();
   const { showError } = useToasts();
   return (
@@ -69,17 +66,7 @@ function Controls({ track }: { track: Track }) {
       />
       <View style={styles.padded}>
         <BalanceControl />
-        <View style={styles.shortcuts}>
-          <Button
-            label="Filter Editor"
-            icon={SlidersHorizontal}
-            size="small"
-            variant="neutral"
-            onPress={() => navigation.navigate('FilterEditor')}
-            style={styles.shortcut}
-          />
-          <AmbientButtons />
-        </View>
+        <ShortcutRow />
       </View>
     </>
   );
@@ -136,6 +123,4 @@ const styles = StyleSheet.create({
     paddingRight: 10,
   },
   transport: { gap: 4, paddingHorizontal: PAGE_PADDING, paddingBottom: 6 },
-  shortcuts: { flexDirection: 'row', gap: 8, marginTop: 2 },
-  shortcut: { flexGrow: 1, flexShrink: 1, minHeight: 44 },
 });
