@@ -13,13 +13,13 @@ constexpr double kLimiterHoldMs = 750;
 
 }  // namespace
 
-Mixer::Mixer(int sampleRate)
+Mixer::Mixer(int sampleRate, double ceilingDecibels)
     : sampleRate_(sampleRate),
       events_(kEventCapacity),
       voice_(sampleRate, events_),
       layers_(sampleRate, kMaxBlockFrameCount),
       sleepFade_(sampleRate),
-      limiter_(sampleRate),
+      limiter_(sampleRate, ceilingDecibels),
       balance_(sampleRate) {}
 
 void Mixer::setLayer(const std::shared_ptr<LayerStream>& stream, double volume, bool isActive) {

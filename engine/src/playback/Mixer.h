@@ -19,7 +19,7 @@ namespace undertone {
 // balance. Only the constructor allocates. Audio thread, unless a method says otherwise.
 class Mixer {
  public:
-  explicit Mixer(int sampleRate);
+  explicit Mixer(int sampleRate, double ceilingDecibels = Limiter::kCeilingDecibels);
 
   TrackVoice& getVoice() { return voice_; }
   LayerMixer& getLayers() { return layers_; }

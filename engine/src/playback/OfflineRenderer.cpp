@@ -42,7 +42,7 @@ int validateSettings(const OfflineSettings& settings) {
 }  // namespace
 
 OfflineRenderer::OfflineRenderer(std::unique_ptr<Decoder> decoder, const OfflineSettings& settings)
-    : sampleRate_(validateSettings(settings)), mixer_(sampleRate_) {
+    : sampleRate_(validateSettings(settings)), mixer_(sampleRate_, settings.ceilingDecibels) {
   const TrackSettings& track = settings.track;
   const auto segments = std::make_shared<const SegmentList>(track.segments);
   const Timeline timeline(*segments, decoder->getSampleRate(), decoder->measureFrameCount());

@@ -27,6 +27,7 @@ struct OfflineSettings {
   double crossfadeMs = 80;
   std::vector<OfflineLayer> layers;
   int sampleRate = 48000;
+  double ceilingDecibels = Limiter::kCeilingDecibels;
 };
 
 // Renders one track through the signal path of live playback, deterministically and as fast as the

@@ -56,17 +56,19 @@ void Player::loadTrack(PlaybackTrack track, double positionMs, CompletionCallbac
 }
 
 void Player::setNextTrack(std::optional<PlaybackTrack> track, CompletionCallback onComplete) {
-  postTask(
-      [=, this, track = std::move(track)]() mutable {
-        driver_.postCommand([](Mixer& mixer) { mixer.getVoice().setNextTrack(std::nullopt); });
-        if (!track) {
-          onComplete(std::nullopt);
-          return;
-        }
-        const Track next = createTrack(std::move(*track), 0, onComplete);
-        driver_.postCommand([=](Mixer& mixer) { mixer.getVoice().setNextTrack(next); });
-      },
-      onComplete);
+  postTask([=, this, track = std::move(track)]() mutable {
+    // An invalid track clears the previous one, like no track.
+    std::optional<Track> next;
+    const std::optional<EngineError> error = captureError([&] {
+      if (track) {
+        next = createTrack(std::move(*track), 0, onComplete);
+      }
+    });
+    driver_.postCommand([=](Mixer& mixer) { mixer.getVoice().setNextTrack(next); });
+    if (!next) {
+      onComplete(error);
+    }
+  });
 }
 
 void Player::replaceTrackSource(PlaybackId playbackId, FileOpener openFile,

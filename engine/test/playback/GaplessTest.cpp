@@ -101,42 +101,45 @@ TEST_F(Gapless, EndsAWhollySkippedNextTrackAtOnce) {
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1 next 2", "ended 2"));
 }
 
-struct SplitToneCase {
-  const char* extension;
-  double speed;
-  // A lossy encoder distorts the abrupt start and end of each half.
-  double clickThreshold;
-};
-
-class SplitTone : public PlayerFixture, public testing::WithParamInterface<SplitToneCase> {};
+class SplitTone : public PlayerFixture,
+                  public testing::WithParamInterface<std::tuple<std::string, double>> {};
 
 TEST_P(SplitTone, PlaysThroughWithoutAGap) {
   constexpr int kFileSampleRate = 44100;
   constexpr size_t kSplitIndex = 44100 + 37;
-  const auto [extension, speed, clickThreshold] = GetParam();
+  const auto [extension, speed] = GetParam();
   const Signal tone = createTone(3, kFileSampleRate);
-  const auto writeHalf = [&](const std::string& name, SignalView half) {
-    return writeEncodedFile(directory_.getPath(name + GetParam().extension), half, kFileSampleRate,
-                            {"-b:a", "256k"});
-  };
-  const TrackSettings settings = createSettings(createEffect(speed));
-  loadTrack(writeHalf("first", SignalView(tone).first(kSplitIndex)), settings);
-  setNextTrack(writeHalf("second", SignalView(tone).subspan(kSplitIndex)), settings);
+  const std::string firstPath =
+      writeEncodedFile(directory_.getPath("first" + extension), SignalView(tone).first(kSplitIndex),
+                       kFileSampleRate, {"-b:a", "256k"});
+  const std::string secondPath =
+      writeEncodedFile(directory_.getPath("second" + extension),
+                       SignalView(tone).subspan(kSplitIndex), kFileSampleRate, {"-b:a", "256k"});
+  loadTrack(firstPath, createSettings(createEffect(speed)));
+  setNextTrack(secondPath, createSettings(createEffect(speed)));
   player_.startPlayback();
   render(2.1);
 
-  EXPECT_GT(measureMinimumRms(getOutput(0.5, 2)), 0.12);
-  EXPECT_LT(measureDiscontinuity(getOutput(0.5, 2)), clickThreshold);
-  EXPECT_NEAR(measureFrequency(getOutput(0.5, 2), kSampleRate), 220, 0.02);
+  // A lossy encoder distorts the abrupt edges of each half, so the reference is the joined files.
+  Signal joined = decodeFile(firstPath);
+  const Signal secondHalf = decodeFile(secondPath);
+  joined.insert(joined.end(), secondHalf.begin(), secondHalf.end());
+  const Signal output(getOutput(0.5, 2).begin(), getOutput(0.5, 2).end());
+  player_.unloadTrack();
+  render(0.1);
+  recording_.clear();
+  loadTrack(writeFile(joined, kFileSampleRate), createSettings(createEffect(speed)));
+  player_.startPlayback();
+  render(2.1);
+
+  EXPECT_EQ(joined.size(), tone.size());
+  EXPECT_LT(measureDifference(output, getOutput(0.5, 2)), 1e-4);
+  EXPECT_GT(measureMinimumRms(output), 0.12);
 }
 
 INSTANTIATE_TEST_SUITE_P(Gapless, SplitTone,
-                         testing::Values(SplitToneCase{".flac", 1, kClickThreshold},
-                                         SplitToneCase{".flac", 0.8, kClickThreshold},
-                                         SplitToneCase{".mp3", 1, 0.03}),
-                         [](const auto& info) {
-                           return (info.param.extension + 1) + std::to_string(info.index);
-                         });
+                         testing::Combine(testing::Values(".flac", ".mp3"),
+                                          testing::Values(1.0, 0.8)));
 
 }  // namespace
 }  // namespace undertone::test

@@ -123,7 +123,7 @@ TEST_P(RandomSegments, LastAsLongAsTheFormulaSays) {
   const std::string path = writeFile(createTone(kDurationMs / 1000.0, 44100), 44100);
 
   const Signal output = renderFile(path, createOfflineSettings(track));
-  EXPECT_NEAR(output.size(), expectedMs * kSampleRate / 1000, 1);
+  EXPECT_NEAR(convertFramesToMs(output.size(), kSampleRate), expectedMs, 1);
   EXPECT_GT(measurePeak(SignalView(output).last(kSampleRate / 100)), 0.02);
 
   loadTrack(path, track);

@@ -16,6 +16,7 @@ void TestOutput::startStream(AudioRenderer& renderer) {
 void TestOutput::stopStream() {
   device.stopStream();
   activeRenderer = nullptr;
+  activeRenderer.notify_all();
 }
 
 void RecordingListener::onPosition(PlaybackId playbackId, double positionMs) {

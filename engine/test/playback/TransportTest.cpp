@@ -230,6 +230,17 @@ TEST_F(Transport, StopsTheStreamWhenSilentAndRestartsItOnDemand) {
   EXPECT_GT(measureMinimumRms(getOutput(1.42, 1.55)), 0.1);
 }
 
+TEST_F(Transport, StopsAPausedStreamWhoseCallbacksHaveCeased) {
+  playSignal(createTone(1));
+  render(0.3);
+  AudioRenderer* const renderer = output_.activeRenderer;
+  player_.pausePlayback();
+  output_.activeRenderer.wait(renderer);
+  player_.waitUntilIdle();
+  EXPECT_EQ(output_.activeRenderer, nullptr);
+  EXPECT_EQ(getPositionMs(), 300);
+}
+
 TEST_F(Transport, StartsTheDeviceAgainOnEveryPlay) {
   playSignal(createTone(1));
   render(0.1);
