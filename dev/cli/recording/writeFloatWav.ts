@@ -34,7 +34,7 @@ export async function writeFloatWav(
   try {
     await file.writeFile(createHeader(frameCount));
     for await (const block of blocks) {
-      await file.writeFile(block);
+      await file.writeFile(new Uint8Array(block.buffer, block.byteOffset, block.byteLength));
     }
   } catch (error) {
     await rm(filePath);

@@ -12,7 +12,8 @@
 
 namespace facebook::react {
 
-// The TurboModule of specs/NativeAudioEngine.ts. Its methods run on the JavaScript thread.
+// The TurboModule of specs/NativeAudioEngine.ts. Each method runs on the JavaScript thread and
+// forwards to the engine's method of the same name.
 class AudioEngineModule final : public NativeAudioEngineCxxSpec<AudioEngineModule> {
   using Value = undertone::Value;
   using Promise = AsyncPromise<Value>;
@@ -22,76 +23,76 @@ class AudioEngineModule final : public NativeAudioEngineCxxSpec<AudioEngineModul
                     std::unique_ptr<undertone::AudioOutput> output);
 
   Promise loadTrack(jsi::Runtime& runtime, Value track, double positionMs) {
-    return startRequest(runtime, "loadTrack", {track, positionMs});
+    return startRequest(runtime, __func__, {track, positionMs});
   }
   Promise setNextTrack(jsi::Runtime& runtime, std::optional<Value> track) {
-    return startRequest(runtime, "setNextTrack", {track.value_or(Value())});
+    return startRequest(runtime, __func__, {track.value_or(Value())});
   }
   Promise replaceTrackSource(jsi::Runtime& runtime, double playbackId, Value source) {
-    return startRequest(runtime, "replaceTrackSource", {playbackId, source});
+    return startRequest(runtime, __func__, {playbackId, source});
   }
-  void unloadTrack(jsi::Runtime& runtime) { runCommand(runtime, "unloadTrack", {}); }
-  void startPlayback(jsi::Runtime& runtime) { runCommand(runtime, "startPlayback", {}); }
-  void pausePlayback(jsi::Runtime& runtime) { runCommand(runtime, "pausePlayback", {}); }
-  void seek(jsi::Runtime& runtime, double positionMs) { runCommand(runtime, "seek", {positionMs}); }
+  void unloadTrack(jsi::Runtime& runtime) { runCommand(runtime, __func__, {}); }
+  void startPlayback(jsi::Runtime& runtime) { runCommand(runtime, __func__, {}); }
+  void pausePlayback(jsi::Runtime& runtime) { runCommand(runtime, __func__, {}); }
+  void seek(jsi::Runtime& runtime, double positionMs) {
+    runCommand(runtime, __func__, {positionMs});
+  }
   void setEffect(jsi::Runtime& runtime, Value effect, double fadeMs) {
-    runCommand(runtime, "setEffect", {effect, fadeMs});
+    runCommand(runtime, __func__, {effect, fadeMs});
   }
   void setBalance(jsi::Runtime& runtime, double left, double right) {
-    runCommand(runtime, "setBalance", {left, right});
+    runCommand(runtime, __func__, {left, right});
   }
   void setSegments(jsi::Runtime& runtime, Value segments) {
-    runCommand(runtime, "setSegments", {segments});
+    runCommand(runtime, __func__, {segments});
   }
   void setCrossfade(jsi::Runtime& runtime, double fadeMs) {
-    runCommand(runtime, "setCrossfade", {fadeMs});
+    runCommand(runtime, __func__, {fadeMs});
   }
   Promise loadLayer(jsi::Runtime& runtime, std::string id, std::string path) {
-    return startRequest(runtime, "loadLayer", {id, path});
+    return startRequest(runtime, __func__, {id, path});
   }
-  void unloadLayer(jsi::Runtime& runtime, std::string id) {
-    runCommand(runtime, "unloadLayer", {id});
-  }
+  void unloadLayer(jsi::Runtime& runtime, std::string id) { runCommand(runtime, __func__, {id}); }
   void setLayer(jsi::Runtime& runtime, std::string id, double volume, bool active) {
-    runCommand(runtime, "setLayer", {id, volume, active});
+    runCommand(runtime, __func__, {id, volume, active});
   }
   void setMasterAmbientVolume(jsi::Runtime& runtime, double volume) {
-    runCommand(runtime, "setMasterAmbientVolume", {volume});
+    runCommand(runtime, __func__, {volume});
   }
   void setSleepTimer(jsi::Runtime& runtime, std::optional<Value> timer) {
-    runCommand(runtime, "setSleepTimer", {timer.value_or(Value())});
+    runCommand(runtime, __func__, {timer.value_or(Value())});
   }
   Promise readTags(jsi::Runtime& runtime, Value source, std::optional<std::string> coverDirectory) {
-    return startRequest(runtime, "readTags",
+    return startRequest(runtime, __func__,
                         {source, coverDirectory ? Value(*coverDirectory) : Value()});
   }
   Promise writeTags(jsi::Runtime& runtime, std::string path, Value changes) {
-    return startRequest(runtime, "writeTags", {path, changes});
+    return startRequest(runtime, __func__, {path, changes});
   }
   Promise storeCover(jsi::Runtime& runtime, Value image, std::string coverDirectory) {
-    return startRequest(runtime, "storeCover", {image, coverDirectory});
+    return startRequest(runtime, __func__, {image, coverDirectory});
   }
   Promise getAudioChecksum(jsi::Runtime& runtime, Value source) {
-    return startRequest(runtime, "getAudioChecksum", {source});
+    return startRequest(runtime, __func__, {source});
   }
   Promise getFileChecksum(jsi::Runtime& runtime, Value source) {
-    return startRequest(runtime, "getFileChecksum", {source});
+    return startRequest(runtime, __func__, {source});
   }
   Promise copyFile(jsi::Runtime& runtime, Value source, Value destination) {
-    return startRequest(runtime, "copyFile", {source, destination});
+    return startRequest(runtime, __func__, {source, destination});
   }
   Promise getWaveform(jsi::Runtime& runtime, double requestId, Value source,
                       double bucketDurationMs) {
-    return startRequest(runtime, "getWaveform", {requestId, source, bucketDurationMs});
+    return startRequest(runtime, __func__, {requestId, source, bucketDurationMs});
   }
   void cancelWaveform(jsi::Runtime& runtime, double requestId) {
-    runCommand(runtime, "cancelWaveform", {requestId});
+    runCommand(runtime, __func__, {requestId});
   }
   Promise startExport(jsi::Runtime& runtime, Value request) {
-    return startRequest(runtime, "startExport", {request});
+    return startRequest(runtime, __func__, {request});
   }
   void cancelExport(jsi::Runtime& runtime, std::string jobId) {
-    runCommand(runtime, "cancelExport", {jobId});
+    runCommand(runtime, __func__, {jobId});
   }
 
  private:

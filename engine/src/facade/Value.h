@@ -18,11 +18,11 @@ struct Value {
   using Array = std::vector<Value>;
   using Object = std::vector<Property>;
 
-  Value() = default;
-  Value(bool boolean) : data(boolean) {}
-  Value(double number) : data(number) {}
-  Value(const char* text) : data(std::string(text)) {}
-  Value(std::string text) : data(std::move(text)) {}
+  Value();
+  Value(bool boolean);
+  Value(double number);
+  Value(const char* text);
+  Value(std::string text);
   Value(Array elements);
   Value(Object properties);
 
@@ -34,6 +34,12 @@ struct Value::Property {
   Value value;
 };
 
+// Defined here because they need Property to be complete.
+inline Value::Value() : data(nullptr) {}
+inline Value::Value(bool boolean) : data(boolean) {}
+inline Value::Value(double number) : data(number) {}
+inline Value::Value(const char* text) : data(std::string(text)) {}
+inline Value::Value(std::string text) : data(std::move(text)) {}
 inline Value::Value(Array elements) : data(std::move(elements)) {}
 inline Value::Value(Object properties) : data(std::move(properties)) {}
 
