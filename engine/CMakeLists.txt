@@ -4,6 +4,9 @@ project(undertone_engine CXX)
 set(CMAKE_CXX_STANDARD 20)
 set(CMAKE_CXX_STANDARD_REQUIRED ON)
 set(CMAKE_POSITION_INDEPENDENT_CODE ON)
+# GCC does not inline an exported function of position-independent code.
+set(CMAKE_CXX_VISIBILITY_PRESET hidden)
+set(CMAKE_VISIBILITY_INLINES_HIDDEN ON)
 
 option(UNDERTONE_BUILD_NODE_BINDING "Build the Node addon" OFF)
 option(UNDERTONE_BUILD_TESTS "Build the GoogleTest executables" OFF)
