@@ -108,7 +108,7 @@ const BUNDLED_BITRATES = new Map([
   ['wind', 80],
   ['stream', 128],
   ['crickets', 96],
-  ['singing-bowl', 80],
+  ['singing-bowl', 96],
   ['brown-noise', 80],
 ]);
 

@@ -145,5 +145,8 @@ export function createShockWave(duration: number): Signal {
 /** Two hard surfaces that meet: the body's `modes`, plus a click of `clickGain` times their peak. */
 export function createContact(random: Random, modes: readonly Mode[], clickGain: number): Signal {
   const click = createImpact(random, { frequencyHz: 3600, q: 0.8, decaySeconds: 0.0016 });
-  return addSignal(normalizePeak(createStrike(modes)), click, 0, clickGain);
+  // The many weak modes between the listed ones merge into noise.
+  const residue = createImpact(random, { frequencyHz: 1100, q: 0.7, decaySeconds: 0.005 });
+  const contact = normalizePeak(createStrike(modes));
+  return addSignal(addSignal(contact, click, 0, clickGain), residue, 0, 0.6 * clickGain);
 }

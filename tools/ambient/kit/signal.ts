@@ -74,13 +74,16 @@ export function measureRms(...channels: Signal[]): number {
 }
 
 export function measurePeak(...channels: Signal[]): number {
-  let peak = 0;
+  let peakPower = 0;
   for (const channel of channels) {
     for (let index = 0; index < channel.length; index++) {
-      peak = Math.max(peak, Math.abs(channel[index] ?? 0));
+      const sample = channel[index] ?? 0;
+      if (sample * sample > peakPower) {
+        peakPower = sample * sample;
+      }
     }
   }
-  return peak;
+  return Math.sqrt(peakPower);
 }
 
 /** Scales `signal` in place to a peak of 1. */

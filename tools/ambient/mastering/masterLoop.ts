@@ -23,26 +23,31 @@ const SUBSONIC_CUTOFF_HZ = 25;
 const SILENCE_RMS = convertDecibelsToGain(-80);
 const START_BLOCK_FRAME_COUNT = countFrames(0.05);
 
-/** A sparse loop must not begin with a pause, or a tap on its tile would seem to do nothing. */
+/**
+ * Starts the loop where it is audible and steadiest. If a sparse loop began with a pause, a tap on
+ * its tile would seem to do nothing.
+ */
 function rotateToAudibleStart(loop: StereoSignal): StereoSignal {
   const threshold = measureRms(...loop) / 2;
   const levels = measureBlocks(loop, START_BLOCK_FRAME_COUNT, measureRms);
-  const startFrame = levels.findIndex((level) => level >= threshold) * START_BLOCK_FRAME_COUNT;
+  const changes = levels.map((level, index) =>
+    level > threshold ? Math.abs(Math.log(level / (levels.at(index - 1) ?? 0))) : Infinity,
+  );
+  const startFrame = changes.indexOf(Math.min(...changes)) * START_BLOCK_FRAME_COUNT;
   return mapChannels(loop, (channel) => sliceLoop(channel, startFrame, channel.length));
 }
 
-/** Returns a copy of `source` at the target loudness, with limited peaks and no subsonic content. */
+/** Returns a balanced copy of `source` at the target loudness, with limited peaks. */
 export function masterLoop(source: StereoSignal): StereoSignal {
   const loop = rotateToAudibleStart(source);
-  mapChannels(loop, (channel) => applyFilter(channel, 'highpass', SUBSONIC_CUTOFF_HZ));
-  const rms = measureRms(...loop);
-  if (!(rms > SILENCE_RMS)) {
-    throw new RangeError(`The audio is silent: its RMS level is ${rms}.`);
+  for (const channel of loop) {
+    const rms = measureRms(applyFilter(channel, 'highpass', SUBSONIC_CUTOFF_HZ));
+    if (!(rms > SILENCE_RMS)) {
+      throw new RangeError(`A channel is silent: its RMS level is ${rms}.`);
+    }
+    // Balances the channels, and brings them into the loudness meter's range.
+    applyGain(channel, convertDecibelsToGain(TARGET_LOUDNESS_LUFS) / rms);
   }
-  // The loudness meter has a limited range, so the level is first brought near the target.
-  mapChannels(loop, (channel) =>
-    applyGain(channel, convertDecibelsToGain(TARGET_LOUDNESS_LUFS) / rms),
-  );
 
   let loudness = measureLoudness(loop);
   for (let pass = 0; pass < MAX_LIMITER_PASS_COUNT; pass++) {

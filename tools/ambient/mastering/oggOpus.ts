@@ -21,7 +21,7 @@ function computeChecksum(page: Buffer): number {
   return checksum >>> 0;
 }
 
-/** RFC 3533, section 6. The stream's serial number is 0. */
+/** An Ogg page (RFC 3533). The stream's serial number is 0. */
 function createPage(packets: Buffer[], index: number, endFrame: number, flags: number): Buffer {
   const segmentSizes = packets.flatMap(({ length }) => [
     ...Array<number>(Math.floor(length / MAX_SEGMENT_SIZE)).fill(MAX_SEGMENT_SIZE),
@@ -38,7 +38,7 @@ function createPage(packets: Buffer[], index: number, endFrame: number, flags: n
   return page;
 }
 
-/** RFC 7845, section 5.1. */
+/** The OpusHead packet (RFC 7845). */
 function createIdentificationHeader(preSkipFrameCount: number): Buffer {
   const header = Buffer.alloc(19);
   header.write('OpusHead');
@@ -49,7 +49,7 @@ function createIdentificationHeader(preSkipFrameCount: number): Buffer {
   return header;
 }
 
-/** RFC 7845, section 5.2, with no comments. */
+/** The OpusTags packet (RFC 7845), with no comments. */
 function createCommentHeader(): Buffer {
   const header = Buffer.alloc(16 + VENDOR.length);
   header.write('OpusTags');

@@ -80,27 +80,27 @@ export function synthesizeFrogs(random: Random, duration: number): StereoSignal 
   }
   return mixLayers(
     [applyReverb(random, calls, FOREST, -5), 0],
-    [createBreeze(random, duration), -13],
+    [createBreeze(random, duration), -21],
   );
 }
 
 /** The glottis snaps open about 25 times a second; each pulse is a thump and a puff of air. */
 function createPurr(random: Random, duration: number, rateHz: number, pitchRatio: number): Signal {
   const chestModes: Mode[] = [
-    [68, 0.016, 0.8],
-    [135, 0.011, 1],
-    [235, 0.007, 0.6],
+    [80, 0.012, 0.35],
+    [150, 0.009, 1],
+    [250, 0.007, 1],
   ];
   const purr = createSilence(duration + 0.15);
   for (let time = 0; time < duration; time += random.varyValue(1 / rateHz, 0.035)) {
     const thump = createStrike(varyModes(random, chestModes, pitchRatio), 0.003);
     addSignal(purr, thump, countFrames(time));
     for (const [frequencyHz, gain] of [
-      [420, 0.55],
-      [950, 0.2],
-      [2900, 0.04],
+      [330, 0.9],
+      [950, 0.16],
+      [3400, 0.05],
     ] as const) {
-      const puff = { frequencyHz: frequencyHz * pitchRatio, q: 2.5, decaySeconds: 0.007 };
+      const puff = { frequencyHz: frequencyHz * pitchRatio, q: 3.5, decaySeconds: 0.007 };
       addSignal(purr, createImpact(random, puff), countFrames(time), gain);
     }
   }

@@ -28,11 +28,11 @@ import { createCycles, createRandomTimes } from '../kit/timing';
 import { createRoomTone } from './backgrounds';
 
 const WOODEN_BOX_MODES: Mode[] = [
-  [185, 0.03, 0.8],
-  [342, 0.024, 1],
-  [560, 0.017, 0.75],
-  [905, 0.012, 0.5],
-  [1430, 0.008, 0.35],
+  [185, 0.018, 0.8],
+  [342, 0.013, 1],
+  [560, 0.009, 0.75],
+  [905, 0.007, 0.5],
+  [1430, 0.005, 0.35],
   [2260, 0.005, 0.2],
 ];
 
@@ -134,12 +134,12 @@ export function synthesizeBrushing(random: Random, duration: number): StereoSign
 
 export function synthesizeFizz(random: Random, duration: number): StereoSignal {
   const microbubbles = createGrainLoop(random, duration, {
-    grains: createBubbleGrains(random, [3500, 12_000]),
+    grains: createBubbleGrains(random, [2800, 14_000]),
     rateHz: createRandomCurve(random, duration, 0.7, [500, 1000]),
     distanceRatio: 12,
   });
   const surfacePops = createGrainLoop(random, duration, {
-    grains: createBubbleGrains(random, [1300, 4200], 0.2),
+    grains: createBubbleGrains(random, [1000, 5000], 0.2),
     rateHz: createRandomCurve(random, duration, 3, [8, 60]),
   });
   const largeBubbles = createGrainLoop(random, duration, {
@@ -179,7 +179,7 @@ export function synthesizePencil(random: Random, duration: number): StereoSignal
     }
   }
   return mixLayers(
-    [applyReverb(random, mixLayers([strokes, 0], [touches, -12]), ROOM, -10), 0],
+    [applyReverb(random, mixLayers([strokes, 0], [touches, -15]), ROOM, -10), 0],
     [createRoomTone(random, duration), -21],
   );
 }

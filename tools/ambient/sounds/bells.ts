@@ -27,7 +27,7 @@ const TUBE_MODES: ModeRatios = [
 
 /** Hum, prime, tierce, quint, nominal and the upper partials of a cast bell. */
 const BELL_MODES: ModeRatios = [
-  [0.5, 1, 0.7],
+  [0.5, 1, 0.4],
   [1, 0.6, 0.8],
   [1.19, 0.45, 0.55],
   [1.5, 0.3, 0.2],
@@ -83,7 +83,7 @@ export function synthesizeWindChimes(random: Random, duration: number): StereoSi
   const tubes = [523.3, 587.3, 659.3, 784, 880, 1046.5].map((pitchHz, index) => {
     const tube = { modes: TUBE_MODES, pitchHz, decaySeconds: 1.3, contactSeconds: 0.001 };
     return {
-      pan: 0.8 * Math.sin(2.4 * index + 1),
+      pan: (index % 2 === 0 ? -1 : 1) * (0.3 + 0.1 * index),
       strikes: Array.from({ length: 3 }, () => createRinging(random, tube)),
     };
   });
@@ -101,18 +101,18 @@ export function synthesizeWindChimes(random: Random, duration: number): StereoSi
   }
   return mixLayers(
     [applyReverb(random, chimes, FOREST, -10), 0],
-    [createBreeze(random, duration), -18],
+    [createBreeze(random, duration), -23],
   );
 }
 
 export function synthesizeTempleBells(random: Random, duration: number): StereoSignal {
   const bells = createStereoSilence(duration);
   for (const [pitchHz, period, decaySeconds, pan, gain] of [
-    [196, 10.7, 4, -0.2, 1],
-    [293.7, 8, 2.6, 0.7, 0.5],
-    [392, 5.8, 1.8, -0.8, 0.25],
+    [261.6, 8, 4, -0.2, 1],
+    [392, 6.4, 2.6, 0.7, 0.5],
+    [523.3, 4.9, 1.8, -0.8, 0.25],
   ] as const) {
-    const bell = { modes: BELL_MODES, pitchHz, decaySeconds, contactSeconds: 0.004 };
+    const bell = { modes: BELL_MODES, pitchHz, decaySeconds, contactSeconds: 0.002 };
     const strikes = Array.from({ length: 2 }, () => createRinging(random, bell));
     for (const { time } of createCycles(random, duration, period, 0.1)) {
       addSource(bells, random.pickItem(strikes), { time, pan, gain: random.varyValue(gain, 0.1) });
@@ -120,6 +120,6 @@ export function synthesizeTempleBells(random: Random, duration: number): StereoS
   }
   return mixLayers(
     [applyReverb(random, bells, VALLEY, -4), 0],
-    [createBreeze(random, duration), -20],
+    [createBreeze(random, duration), -26],
   );
 }

@@ -128,7 +128,7 @@ export function synthesizeSongbirds(random: Random, duration: number): StereoSig
   }
   return mixLayers(
     [applyReverb(random, songs, FOREST, -5), 0],
-    [createBreeze(random, duration), -13],
+    [createBreeze(random, duration), -21],
   );
 }
 
@@ -170,6 +170,6 @@ export function synthesizeOwls(random: Random, duration: number): StereoSignal {
   const calls = mixLayers([hoots, 0], [createCricketChorus(random, duration, 10), -17]);
   return mixLayers(
     [applyReverb(random, calls, FOREST, -3), 0],
-    [createBreeze(random, duration), -13],
+    [createBreeze(random, duration), -21],
   );
 }

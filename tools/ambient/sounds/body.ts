@@ -21,11 +21,11 @@ import { createCycles } from '../kit/timing';
 import { createBreeze, createRoomTone } from './backgrounds';
 
 const MITRAL_VALVE_MODES: Mode[] = [
-  [48, 0.04, 0.8],
+  [52, 0.035, 0.5],
   [74, 0.032, 1],
-  [118, 0.022, 0.65],
-  [190, 0.014, 0.3],
-  [310, 0.008, 0.1],
+  [118, 0.026, 0.95],
+  [190, 0.018, 0.6],
+  [310, 0.011, 0.28],
 ];
 
 export function synthesizeHeartbeat(random: Random, duration: number): StereoSignal {
@@ -168,5 +168,5 @@ export function synthesizeSnowSteps(random: Random, duration: number): StereoSig
     const thud = createTurbulence(random, 0.52, { lowHz: 60, highHz: 220, envelope: load });
     addSource(thuds, thud, { time, pan: side });
   }
-  return mixLayers([crunches, 0], [thuds, -7], [createBreeze(random, duration), -14]);
+  return mixLayers([crunches, 0], [thuds, -7], [createBreeze(random, duration), -17]);
 }

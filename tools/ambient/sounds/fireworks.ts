@@ -21,13 +21,14 @@ import { createBreeze } from './backgrounds';
 /** The shell's shock wave, followed by its reflections from the ground and from buildings. */
 function createBoom(random: Random): Signal {
   const boom = createSilence(2);
-  const wave = createShockWave(random.getUniform(0.007, 0.02));
-  addSignal(boom, wave);
+  addSignal(boom, createShockWave(random.getUniform(0.005, 0.011)));
   for (const time of createRandomTimes(random, 1.8, 130)) {
-    addSignal(boom, wave, countFrames(time), random.getUniform(-0.4, 0.4) * Math.exp(-time / 0.28));
+    const echo = createShockWave(random.getLogUniform(0.002, 0.014));
+    addSignal(boom, echo, countFrames(time), random.getUniform(-0.4, 0.4) * Math.exp(-time / 0.28));
   }
   const bandwidthHz = random.getLogUniform(700, 2000);
-  applyFilter(boom, 'lowpass', (time) => 180 + bandwidthHz * Math.exp(-time / 0.2));
+  applyFilter(boom, 'highpass', 60);
+  applyFilter(boom, 'lowpass', (time) => 300 + bandwidthHz * Math.exp(-time / 0.2));
   return applyGain(boom, 1 / measureRms(boom));
 }
 
@@ -56,6 +57,6 @@ export function synthesizeFireworks(random: Random, duration: number): StereoSig
   }
   return mixLayers(
     [applyReverb(random, mixLayers([booms, 0], [stars, -12]), VALLEY, -3), 0],
-    [createBreeze(random, duration), -17],
+    [createBreeze(random, duration), -21],
   );
 }

@@ -80,7 +80,7 @@ export function createCricketChorus(random: Random, duration: number, count: num
 export function synthesizeCrickets(random: Random, duration: number): StereoSignal {
   return mixLayers(
     [applyReverb(random, createCricketChorus(random, duration, 22), FOREST, -4), 0],
-    [createBreeze(random, duration), -8],
+    [createBreeze(random, duration), -14],
   );
 }
 
@@ -114,6 +114,6 @@ export function synthesizeCicadas(random: Random, duration: number): StereoSigna
   }
   return mixLayers(
     [applyReverb(random, songs, FOREST, -2), 0],
-    [createBreeze(random, duration), -7],
+    [createBreeze(random, duration), -13],
   );
 }

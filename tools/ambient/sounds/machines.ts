@@ -11,20 +11,20 @@ import { createCycles } from '../kit/timing';
 import { createRoomTone } from './backgrounds';
 
 const CLOCK_CASE_MODES: Mode[] = [
-  [215, 0.035, 0.35],
-  [470, 0.026, 0.6],
-  [790, 0.02, 0.8],
-  [1240, 0.016, 1],
-  [1930, 0.012, 0.7],
-  [2870, 0.014, 0.45],
+  [215, 0.022, 0.3],
+  [470, 0.016, 0.5],
+  [790, 0.012, 0.8],
+  [1240, 0.01, 1],
+  [1930, 0.008, 0.8],
+  [2870, 0.009, 0.6],
   [4350, 0.008, 0.25],
 ];
 
 const KEYCAP_MODES: Mode[] = [
-  [190, 0.014, 0.5],
-  [410, 0.011, 0.9],
-  [870, 0.007, 0.8],
-  [1520, 0.005, 0.7],
+  [190, 0.01, 0.5],
+  [410, 0.006, 0.9],
+  [870, 0.004, 0.8],
+  [1520, 0.003, 0.7],
   [2650, 0.003, 0.45],
 ];
 
@@ -44,7 +44,7 @@ export function synthesizeClock(random: Random, duration: number): StereoSignal 
   }
   return mixLayers(
     [applyReverb(random, ticks, ROOM, -4), 0],
-    [createRoomTone(random, duration), -17],
+    [createRoomTone(random, duration), -22],
   );
 }
 
@@ -113,7 +113,7 @@ export function synthesizeFan(random: Random, duration: number): StereoSignal {
     const envelope = createRandomCurve(random, duration, 1.5, [0.8, 1]);
     addSource(hum, createTone(duration, { frequencyHz, harmonics, envelope }), { pan });
   }
-  return mixLayers([airflow, 0], [hum, -6]);
+  return mixLayers([airflow, 0], [hum, -3]);
 }
 
 export function synthesizeVinyl(random: Random, duration: number): StereoSignal {
@@ -125,8 +125,8 @@ export function synthesizeVinyl(random: Random, duration: number): StereoSignal 
       q: [0.6, 1.2],
       decaySeconds: [0.0001, 0.0005],
     }),
-    rateHz: multiplyCurves(warp, 110),
-    distanceRatio: 10,
+    rateHz: multiplyCurves(warp, 45),
+    distanceRatio: 14,
   });
   // A scratch crosses several grooves, so its pop returns on consecutive revolutions.
   const scratches = createStereoSilence(duration);
@@ -144,7 +144,7 @@ export function synthesizeVinyl(random: Random, duration: number): StereoSignal 
   return mixLayers(
     [dust, 0],
     [scratches, -6],
-    [createDiffuseTurbulence(random, duration, groove), -4],
-    [createDiffuseTurbulence(random, duration, rumble), 3],
+    [createDiffuseTurbulence(random, duration, groove), -3],
+    [createDiffuseTurbulence(random, duration, rumble), 5],
   );
 }

@@ -63,7 +63,7 @@ export function synthesizeTrainRide(random: Random, duration: number): StereoSig
     }),
     rateHz: (time) => 30 * sway(time) ** 6,
   });
-  return mixLayers([applyReverb(random, wheels, ROOM, -5), 0], [rolling, 0], [rattles, -23]);
+  return mixLayers([applyReverb(random, wheels, ROOM, -5), 0], [rolling, -2], [rattles, -23]);
 }
 
 function createWipers(random: Random, duration: number): StereoSignal {
@@ -110,7 +110,7 @@ export function synthesizeRainyDrive(random: Random, duration: number): StereoSi
       q: [2.5, 8],
       decaySeconds: [0.0005, 0.0025],
     }),
-    rateHz: createRandomCurve(random, duration, 0.5, [170, 320]),
+    rateHz: createRandomCurve(random, duration, 0.5, [90, 190]),
   });
   const traffic = createStereoSilence(duration);
   for (const { time } of createCycles(random, duration, 8.6, 0.35)) {
@@ -125,8 +125,8 @@ export function synthesizeRainyDrive(random: Random, duration: number): StereoSi
   return mixLayers(
     [road, 0],
     [engine, -11],
-    [roofDrops, -3],
-    [createWipers(random, duration), -5],
+    [roofDrops, -2],
+    [createWipers(random, duration), -2],
     [traffic, -12],
   );
 }

@@ -30,6 +30,8 @@ function createBreaker(random: Random): Signal {
     [breakTime + 4.5, 0.17],
     [WAVE_SECONDS, 0],
   );
+  const surges = createRandomCurve(random, WAVE_SECONDS, 1.8, [0.6, 1]);
+  const splashes = createRandomCurve(random, WAVE_SECONDS, 11, [0.75, 1]);
   return createTurbulence(random, WAVE_SECONDS, {
     lowHz: createBreakpointCurve([breakTime, 90], [breakTime + 2, 260], [breakTime + 6, 900]),
     highHz: createBreakpointCurve(
@@ -39,7 +41,7 @@ function createBreaker(random: Random): Signal {
       [breakTime + 3, 4800],
       [WAVE_SECONDS, 3000],
     ),
-    envelope: multiplyCurves(level, createRandomCurve(random, WAVE_SECONDS, 7, [0.8, 1])),
+    envelope: (time) => level(time) * surges(time) * splashes(time),
   });
 }
 
@@ -68,7 +70,7 @@ export function synthesizeOcean(random: Random, duration: number): StereoSignal 
   }
   const farSurf = createDiffuseTurbulence(random, duration, {
     lowHz: 70,
-    highHz: 800,
+    highHz: 1400,
     envelope: createRandomCurve(random, duration, 0.35, [0.7, 1]),
   });
   return mixLayers([breakers, 0], [bubbles, -11], [farSurf, -10]);
@@ -80,7 +82,7 @@ function addRiffle(random: Random, target: StereoSignal, frequencyHz: Range, pan
   const flow = createRandomCurve(random, duration, random.getUniform(6, 11), [0.1, 1]);
   addGrainCloud(random, target, 0, duration, {
     grains: createBubbleGrains(random, frequencyHz, 0.14),
-    rateHz: (time) => 0.3 * frequencyHz[0] * flow(time) ** 3,
+    rateHz: (time) => 0.45 * frequencyHz[0] * flow(time) ** 3,
     pan: [pan - 0.2, pan + 0.2],
     distanceRatio: 7,
   });
@@ -88,7 +90,7 @@ function addRiffle(random: Random, target: StereoSignal, frequencyHz: Range, pan
 
 export function synthesizeStream(random: Random, duration: number): StereoSignal {
   const riffles = createStereoSilence(duration);
-  addRiffle(random, riffles, [300, 900], -0.2);
+  addRiffle(random, riffles, [340, 1100], -0.2);
   addRiffle(random, riffles, [450, 1600], 0.6);
   addRiffle(random, riffles, [600, 2400], -0.7);
   addRiffle(random, riffles, [900, 3600], 0.2);
@@ -98,8 +100,12 @@ export function synthesizeStream(random: Random, duration: number): StereoSignal
     grains: createBubbleGrains(random, [2500, 11_000]),
     rateHz: createRandomCurve(random, duration, 8, [200, 1400]),
   });
-  const rapids = createDiffuseTurbulence(random, duration, { lowHz: 280, highHz: 4000 });
-  return mixLayers([applyReverb(random, riffles, ROOM, -10), 0], [spray, -10], [rapids, -9]);
+  const rapids = createDiffuseTurbulence(random, duration, {
+    lowHz: 420,
+    highHz: 6000,
+    envelope: createRandomCurve(random, duration, 13, [0.65, 1]),
+  });
+  return mixLayers([applyReverb(random, riffles, ROOM, -10), 0], [spray, -8], [rapids, -5]);
 }
 
 export function synthesizeCaveDrips(random: Random, duration: number): StereoSignal {
@@ -130,7 +136,7 @@ export function synthesizeCaveDrips(random: Random, duration: number): StereoSig
   });
   return mixLayers(
     [applyReverb(random, mixLayers([drips, 0], [trickle, -12]), HALL, 2), 0],
-    [createRoomTone(random, duration), -15],
+    [createRoomTone(random, duration), -24],
   );
 }
 
@@ -146,7 +152,7 @@ export function synthesizeBoatTrip(random: Random, duration: number): StereoSign
       // The blade enters, pulls, and drips on its way back.
       for (const [delay, seconds, grains, rateHz, gain] of [
         [0, 0.55, splashGrains, 900, 0.55],
-        [0.1, 1.5, eddyGrains, 90, 0.9],
+        [0.1, 1.5, eddyGrains, 110, 0.5],
         [0.4, 1.2, splashGrains, 350, 0.3],
         [1.5, 1.7, splashGrains, 22, 0.9],
       ] as const) {
@@ -158,6 +164,13 @@ export function synthesizeBoatTrip(random: Random, duration: number): StereoSign
           pan,
         });
       }
+      const churn = createRandomCurve(random, 1.5, 16, [0.3, 1]);
+      const wash = {
+        lowHz: 450,
+        highHz: 4500,
+        envelope: multiplyCurves(createSwell(1.5, 0.15), churn),
+      };
+      addSource(water, createTurbulence(random, 1.5, wash), { time, pan: 0.75 * side, gain: 0.22 });
       const seconds = random.getUniform(0.45, 0.8);
       const slipRate = createGlide(random.getUniform(28, 45), random.getUniform(55, 95), seconds);
       const creak = applyResonances(createPulseTrain(random, seconds, slipRate, 0.12), [
@@ -177,6 +190,6 @@ export function synthesizeBoatTrip(random: Random, duration: number): StereoSign
   const boat = mixLayers([water, 0], [oarlocks, -12], [hullLapping, -8]);
   return mixLayers(
     [applyReverb(random, boat, ROOM, -11), 0],
-    [createBreeze(random, duration), -15],
+    [createBreeze(random, duration), -18],
   );
 }

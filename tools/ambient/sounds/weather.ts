@@ -43,8 +43,8 @@ export function synthesizeRain(random: Random, duration: number): StereoSignal {
   const roofWash = createDiffuseTurbulence(random, duration, { lowHz: 110, highHz: 600 });
   return mixLayers(
     [createRainfall(random, duration), 0],
-    [applyReverb(random, mixLayers([leafDrops, 0], [puddleBubbles, -9]), ROOM, -7), -7],
-    [roofWash, -12],
+    [applyReverb(random, mixLayers([leafDrops, 0], [puddleBubbles, -9]), ROOM, -7), -8],
+    [roofWash, -14],
   );
 }
 
@@ -105,11 +105,12 @@ export function synthesizeWind(random: Random, duration: number): StereoSignal {
 function createThunderRoll(random: Random, duration: number, claps: Curve): Signal {
   const roll = createSilence(duration);
   for (const time of createRandomTimes(random, duration, (time) => 40 + 260 * claps(time) ** 2)) {
-    const wave = createShockWave(random.getLogUniform(0.002, 0.022));
+    const wave = createShockWave(random.getLogUniform(0.001, 0.014));
     addSignal(roll, wave, countFrames(time), claps(time) ** 2 * random.getLogUniform(0.15, 1));
   }
-  const bandwidthHz = random.getUniform(650, 950);
-  applyFilter(roll, 'lowpass', (time) => 110 + bandwidthHz * claps(time) * Math.exp(-time / 3.5));
+  const bandwidthHz = random.getUniform(1000, 1400);
+  applyFilter(roll, 'highpass', 55);
+  applyFilter(roll, 'lowpass', (time) => 170 + bandwidthHz * claps(time) * Math.exp(-time / 3.5));
   const onset = createGlide(0, 1, random.getUniform(0.5, 1.3));
   const decay = createGlide(1, 0, duration);
   applyEnvelope(roll, (time) => onset(time) * decay(time) * Math.exp(-time / 7));
@@ -131,6 +132,6 @@ export function synthesizeThunder(random: Random, duration: number): StereoSigna
   }
   return mixLayers(
     [applyReverb(random, rolls, VALLEY, -3), 0],
-    [createRainfall(random, duration), -14],
+    [createRainfall(random, duration), -17],
   );
 }
