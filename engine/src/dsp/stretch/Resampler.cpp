@@ -60,14 +60,7 @@ void Resampler::interpolateBlock(FrameSource& input, double step, Block& output)
   const double endPosition = fraction_ + kBlockSize * step;
   const auto advance = static_cast<int>(endPosition);
   fillBuffers(input, advance + 1 + historyLength_);
-  kernel_.setStep(step);
-  for (int index = 0; index < kBlockSize; ++index) {
-    const double position = fraction_ + index * step;
-    const auto offset = static_cast<int>(position);
-    output[index] =
-        kernel_.interpolateFrame(&left_[readOffset_ + offset], &right_[readOffset_ + offset],
-                                 static_cast<float>(position - offset));
-  }
+  kernel_.interpolateFrames(&left_[readOffset_], &right_[readOffset_], fraction_, step, output);
   readOffset_ += advance;
   fraction_ = endPosition - advance;
 }

@@ -3,6 +3,7 @@
 #include <algorithm>
 #include <cmath>
 #include <numbers>
+#include <utility>
 
 #include "dsp/stretch/Float4.h"
 #include "dsp/stretch/KaiserWindow.h"
@@ -46,12 +47,31 @@ std::vector<float> createPrototype() {
   return prototype;
 }
 
+// Filters both channels with a blend of two adjacent rows of the table.
+StereoFrame filterFrame(const float* left, const float* right, const float* row, int tapCount,
+                        float nextRowWeight) {
+  const auto getCoefficients = [&](int tap) {
+    const Float4 coefficients = loadFloat4(row + tap);
+    return coefficients + (loadFloat4(row + tapCount + tap) - coefficients) * nextRowWeight;
+  };
+  Float4 leftSum{};
+  Float4 rightSum{};
+  for (int tap = 0; tap < tapCount; tap += kTapsPerIteration) {
+    const Float4 first = getCoefficients(tap);
+    const Float4 second = getCoefficients(tap + 4);
+    leftSum += loadFloat4(left + tap) * first + loadFloat4(left + tap + 4) * second;
+    rightSum += loadFloat4(right + tap) * first + loadFloat4(right + tap + 4) * second;
+  }
+  const Float4 pairs = __builtin_shufflevector(leftSum, rightSum, 0, 4, 1, 5) +
+                       __builtin_shufflevector(leftSum, rightSum, 2, 6, 3, 7);
+  return {pairs[0] + pairs[2], pairs[1] + pairs[3]};
+}
+
 }  // namespace
 
 SincKernel::SincKernel(double maxStep) : prototype_(createPrototype()) {
-  // The phase count falls as the tap count rises; rounding adds at most two rows and one iteration.
-  table_.resize(kMaxPhaseCount * (getTapCount(1) + kTapsPerIteration) + 2 * getTapCount(maxStep));
-  setStep(1);
+  // The phase count falls as the tap count rises; the rest is room for rounding either up.
+  table_.resize(kMaxPhaseCount * (getTapCount(1) + kTapsPerIteration) + 3 * getTapCount(maxStep));
 }
 
 int SincKernel::getTapCount(double step) {
@@ -60,6 +80,9 @@ int SincKernel::getTapCount(double step) {
 }
 
 void SincKernel::setStep(double step) noexcept {
+  if (std::exchange(step_, step) == step) {
+    return;
+  }
   const double scale = getScale(step);
   if (scale == scale_) {
     return;
@@ -86,29 +109,19 @@ void SincKernel::buildTable() noexcept {
   }
 }
 
-StereoFrame SincKernel::interpolateFrame(const float* left, const float* right,
-                                         float fraction) const noexcept {
-  const float phasePosition = fraction * static_cast<float>(phaseCount_);
-  const int phase = std::min(static_cast<int>(phasePosition), phaseCount_ - 1);
-  const float nextRowWeight = phasePosition - static_cast<float>(phase);
-  const float* row = &table_[phase * tapCount_];
-  const float* nextRow = row + tapCount_;
-  left += 1 - tapCount_ / 2;
-  right += 1 - tapCount_ / 2;
-
-  const auto getCoefficients = [&](int tap) {
-    const Float4 coefficients = loadFloat4(row + tap);
-    return coefficients + (loadFloat4(nextRow + tap) - coefficients) * nextRowWeight;
-  };
-  Float4 leftSum{};
-  Float4 rightSum{};
-  for (int tap = 0; tap < tapCount_; tap += kTapsPerIteration) {
-    const Float4 first = getCoefficients(tap);
-    const Float4 second = getCoefficients(tap + 4);
-    leftSum += loadFloat4(left + tap) * first + loadFloat4(left + tap + 4) * second;
-    rightSum += loadFloat4(right + tap) * first + loadFloat4(right + tap + 4) * second;
+void SincKernel::interpolateFrames(const float* left, const float* right, double startPosition,
+                                   double step, std::span<StereoFrame> output) noexcept {
+  setStep(step);
+  for (int index = 0; index < std::ssize(output); ++index) {
+    const double position = startPosition + index * step;
+    const auto sampleIndex = static_cast<int>(position);
+    const double phasePosition = (position - sampleIndex) * phaseCount_;
+    const auto phase = static_cast<int>(phasePosition);
+    const int firstTapIndex = sampleIndex + 1 - tapCount_ / 2;
+    output[index] =
+        filterFrame(left + firstTapIndex, right + firstTapIndex, &table_[phase * tapCount_],
+                    tapCount_, static_cast<float>(phasePosition - phase));
   }
-  return {sumLanes(leftSum), sumLanes(rightSum)};
 }
 
 }  // namespace undertone

@@ -1,5 +1,6 @@
 #pragma once
 
+#include <span>
 #include <vector>
 
 #include "core/StereoFrame.h"
@@ -15,17 +16,17 @@ class SincKernel {
   // Returns the filter's length when it reads `step` input frames per output frame.
   static int getTapCount(double step);
 
-  // Moves the cutoff below the output's Nyquist frequency when `step` is above 1.
-  void setStep(double step) noexcept;
-
-  // Returns the signal at `fraction`, in [0, 1), after the samples that `left` and `right` point
-  // to. Reads half of getTapCount() samples on either side.
-  StereoFrame interpolateFrame(const float* left, const float* right,
-                               float fraction) const noexcept;
+  // Evaluates the channels at `startPosition`, which is not negative, and then every `step`. Reads
+  // half of getTapCount() samples on either side of each position.
+  void interpolateFrames(const float* left, const float* right, double startPosition, double step,
+                         std::span<StereoFrame> output) noexcept;
 
  private:
+  // Moves the cutoff below the output's Nyquist frequency when `step` is above 1.
+  void setStep(double step) noexcept;
   void buildTable() noexcept;
 
+  double step_ = 0;
   // The kernel's width relative to the interpolation kernel's.
   double scale_ = 0;
   int tapCount_ = 0;
