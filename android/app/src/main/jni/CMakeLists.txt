@@ -28,6 +28,8 @@ file(GLOB PHONE_SOURCES CONFIGURE_DEPENDS
   ${ENGINE_DIRECTORY}/bindings/turbomodule/*.cpp
   ${ENGINE_DIRECTORY}/platform/android/*.cpp)
 target_sources(appmodules PRIVATE ${PHONE_SOURCES})
+# React Native sets -Werror, which would also apply to the headers of the engine and of Oboe.
+target_compile_options(appmodules PRIVATE -Wno-error)
 target_include_directories(appmodules PRIVATE
   ${ENGINE_DIRECTORY}/bindings/turbomodule
   ${ENGINE_DIRECTORY}/platform/android
