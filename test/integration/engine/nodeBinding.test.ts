@@ -5,11 +5,14 @@ import path from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { NEUTRAL_EFFECT } from '@/domain/effect';
 import { AppError } from '@/domain/errors';
+import { createAudioFile } from '@test/fixtures/audioFiles';
+import { measureRms } from '@test/fixtures/audioMeasures';
+import { deinterleaveAudio, sliceAudio } from '@test/fixtures/stereoAudio';
 import { buildEngineOrThrow } from '../../../dev/engine/buildEngine';
 import { createNodeEngine } from '../../../dev/engine/createNodeEngine';
-import { createToneFile, measureTone, TONE_RMS } from './toneFiles';
 
 const BUILD_TIMEOUT_MS = 900_000;
+const TONE_RMS = 0.5 * Math.SQRT1_2;
 const SETTINGS = { effect: NEUTRAL_EFFECT, segments: [], balanceL: 1, balanceR: 1 };
 const TITLE = 'Émile 夜 🌙';
 
@@ -54,7 +57,7 @@ async function renderAudio(durationMs) {
     samples.set(engine.renderFrames(480), offset);
     await setImmediate();
   }
-  return samples;
+  return deinterleaveAudio(new Uint8Array(samples.buffer), 48000);
 }
 
 const waitForEvent = (name) => new Promise((resolve) => audioEngine[name](resolve));
@@ -62,7 +65,11 @@ const waitForEvent = (name) => new Promise((resolve) => audioEngine[name](resolv
 beforeAll(async () => {
   await buildEngineOrThrow();
   directory = fs.mkdtempSync(path.join(os.tmpdir(), 'undertone-binding-'));
-  tonePath = createToneFile(path.join(directory, 'tone ♪.flac'), { tags: { title: TITLE } });
+  tonePath = await createAudioFile(path.join(directory, 'tone ♪.flac'), {
+    durationMs: 2000,
+    sampleRate: 48000,
+    tags: { title: TITLE },
+  });
 }, BUILD_TIMEOUT_MS);
 
 beforeEach(() => {
@@ -82,10 +89,10 @@ describe('renderFrames', () => {
     await audioEngine.loadTrack(createTrack({ balanceL: 0 }), 0);
     audioEngine.startPlayback();
 
-    const samples = await renderAudio(600);
+    const audio = await renderAudio(600);
 
-    expect(measureTone(samples, 0, 100, 600).rms).toBe(0);
-    expect(measureTone(samples, 1, 100, 600).rms).toBeCloseTo(TONE_RMS, 2);
+    expect(measureRms(sliceAudio(audio, 100, 600)).left).toBe(0);
+    expect(measureRms(sliceAudio(audio, 100, 600)).right).toBeCloseTo(TONE_RMS, 2);
   });
 
   it('gives an active layer at its volume', async () => {
@@ -93,9 +100,9 @@ describe('renderFrames', () => {
     audioEngine.setMasterAmbientVolume(1);
     audioEngine.setLayer('tone', 0.5, true);
 
-    const samples = await renderAudio(3000);
+    const audio = await renderAudio(3000);
 
-    expect(measureTone(samples, 0, 2500, 3000).rms).toBeCloseTo(TONE_RMS / 2, 2);
+    expect(measureRms(sliceAudio(audio, 2500, 3000)).left).toBeCloseTo(TONE_RMS / 2, 2);
   });
 });
 
