@@ -3,17 +3,14 @@
 #include <algorithm>
 
 #include "dsp/Gain.h"
+#include "dsp/stretch/TimeStretcher.h"
 #include "playback/FadeCurve.h"
 
 namespace undertone {
-namespace {
-
-constexpr int kMaxSourceSampleRate = 384000;
-
-}  // namespace
 
 TrackReader::TrackReader(const TrackSequence& tracks)
-    : tracks_(tracks), leadIn_(convertMsToFrames(Timeline::kSpliceMs, kMaxSourceSampleRate)) {}
+    : tracks_(tracks),
+      leadIn_(convertMsToFrames(Timeline::kSpliceMs, TimeStretcher::kMaxSourceSampleRate)) {}
 
 void TrackReader::startAt(std::int64_t frame, bool fadesIn) {
   isReadingSuccessor_ = false;
