@@ -51,14 +51,17 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
   const position = createStore(() => ({ positionMs: 0 }));
   const errors = createEmitter<unknown>();
   const engineTracks = createEngineTracks(engine);
-  const previews = new Map<string, Partial<TrackSettings>>();
+  const previews = new Map<string, { settings: Partial<TrackSettings>; trackId?: string }>();
   // Loads run one at a time, so that each sees the queue that the previous one left.
   const runExclusive = pLimit(1);
 
   const getQueue = () => playback.getState().queue;
 
   function getAudibleSettings(trackId: string): TrackSettings {
-    return Object.assign({}, catalog.getTrackSettings(trackId), ...previews.values());
+    const previewSettings = [...previews.values()]
+      .filter((preview) => (preview.trackId ?? trackId) === trackId)
+      .map((preview) => preview.settings);
+    return Object.assign({}, catalog.getTrackSettings(trackId), ...previewSettings);
   }
 
   function applyCurrentSettings() {
@@ -261,10 +264,13 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
         synchronizeEngine();
       }),
 
-    /** Makes the current track sound with unsaved `settings`, until called again with null. */
-    setPreview(previewId: string, settings: Partial<TrackSettings> | null) {
+    /**
+     * Makes the current track sound with unsaved `settings`, until called again with null. With a
+     * `trackId`, the preview does not carry over to other tracks.
+     */
+    setPreview(previewId: string, settings: Partial<TrackSettings> | null, trackId?: string) {
       if (settings) {
-        previews.set(previewId, settings);
+        previews.set(previewId, { settings, trackId });
       } else {
         previews.delete(previewId);
       }

@@ -36,7 +36,7 @@ export function createPlayerActions(player: Player, { library, effects }: Catalo
     }
     lastSaveId += 1;
     const previewId = `save-${lastSaveId}`;
-    player.setPreview(previewId, settings);
+    player.setPreview(previewId, settings, currentId);
     try {
       await library.getState().updateTrack(currentId, changes);
     } finally {
@@ -56,10 +56,12 @@ export function createPlayerActions(player: Player, { library, effects }: Catalo
       }
     },
 
-    /** Loads `trackId`, paused and alone in the queue, unless it is already the current track. */
+    /** Loads `trackId`, paused, unless it is the current track. A queue without it is replaced. */
     async cueTrack(trackId: string) {
-      if (trackId !== getQueue().currentId) {
-        await player.cueTrack(trackId, createQueue(trackId, [trackId], false));
+      const queue = getQueue();
+      if (trackId !== queue.currentId) {
+        const isQueued = queue.trackIds.includes(trackId);
+        await player.cueTrack(trackId, isQueued ? queue : createQueue(trackId, [trackId], false));
       }
     },
 

@@ -3,6 +3,7 @@ import FileMusic from 'lucide-react-native/icons/file-music';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -30,6 +31,11 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   return (
     <Screen>
       <LibraryHeader>
+        <IconButton
+          icon={SlidersHorizontal}
+          label="Filter Editor"
+          onPress={() => navigation.navigate('FilterEditor')}
+        />
         <IconButton
           icon={CloudRain}
           label="Ambient Mixer"
