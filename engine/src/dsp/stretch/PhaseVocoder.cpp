@@ -7,7 +7,7 @@
 namespace undertone {
 namespace {
 
-constexpr int kMinHopSize = 128;
+constexpr int kMinHopSize = 32;
 constexpr int kMaxLookaheadHops = 20;
 constexpr int kSourceBufferHops = 32;
 
@@ -15,7 +15,7 @@ constexpr int kSourceBufferHops = 32;
 // them late keeps the response to a new rate short; running them apart keeps each callback cheap.
 constexpr int kStepIntervalsPerHop = 8;
 
-// 23 ms at 44.1 kHz, and between 16 and 31 ms at any rate from 8 kHz.
+// 23 ms at 44.1 kHz, and between 16 and 31 ms at any rate from 1 kHz.
 int getHopSize(int sampleRate) {
   return std::max(static_cast<int>(std::bit_floor(sampleRate / 32U)), kMinHopSize);
 }
@@ -116,7 +116,7 @@ void PhaseVocoder::runStep(Step step) noexcept {
                                             referenceSpectrum_.get(), outputSpectrum);
       }
       break;
-    default:
+    case kSynthesize:
       if (isRotated_) {
         transform_->synthesizeFrames(outputSpectrum.data(), grainFrames);
       } else {

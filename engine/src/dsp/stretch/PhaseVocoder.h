@@ -37,7 +37,8 @@ class PhaseVocoder final : public FrameSource {
 
  private:
   // The work for one grain, in order. Each step costs at most about one transform.
-  enum Step { kSchedule, kAnalyzeReference, kAnalyzeCurrent, kAlign, kSynthesize, kStepCount };
+  enum Step { kSchedule, kAnalyzeReference, kAnalyzeCurrent, kAlign, kSynthesize };
+  static constexpr int kStepCount = kSynthesize + 1;
 
   void runStep(Step step) noexcept;
   void analyzeSource(int64_t center, const ComplexBuffer& spectrum) noexcept;
