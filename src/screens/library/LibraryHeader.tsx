@@ -7,7 +7,14 @@ import { PAGE_PADDING } from '@/theme/tokens';
 export function LibraryHeader({ children }: { children?: ReactNode }) {
   return (
     <View style={styles.header}>
-      <AppText role="heading" size={28} weight={700} style={styles.title}>
+      <AppText
+        role="heading"
+        size={28}
+        weight={700}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        style={styles.title}
+      >
         Library
       </AppText>
       {children}
