@@ -7,6 +7,7 @@
 #include <cerrno>
 
 #include "codec/Decoder.h"
+#include "dsp/Limiter.h"
 #include "export/Cancellation.h"
 #include "export/EncodingPipeline.h"
 
@@ -18,6 +19,13 @@ constexpr int64_t kMaxWavAudioBytes = (int64_t{1} << 32) - (34 << 20);
 // Bounds the time between two checks for cancellation.
 constexpr size_t kRenderFrameCount = 8192;
 constexpr double kProgressStep = 0.005;
+
+// Below 320 kbps the AAC encoder overshoots by more than the limiter's usual headroom.
+double getCeilingDecibels(const OutputProperties& properties) {
+  const bool needsHeadroom =
+      properties.format == ExportFormat::kM4a && properties.bitrateKbps < 320;
+  return needsHeadroom ? Limiter::kCeilingDecibels - 1 : Limiter::kCeilingDecibels;
+}
 
 void validateLength(int64_t frameCount, const OutputProperties& properties) {
   if (frameCount == 0) {
@@ -75,7 +83,8 @@ ExportResult exportTrack(const ExportRequest& request, const std::atomic<bool>& 
   OfflineRenderer renderer(std::move(decoder), {.track = request.track,
                                                 .crossfadeMs = request.crossfadeMs,
                                                 .layers = request.layers,
-                                                .sampleRate = properties.sampleRate});
+                                                .sampleRate = properties.sampleRate,
+                                                .ceilingDecibels = getCeilingDecibels(properties)});
   validateLength(renderer.getFrameCount(), properties);
   properties.isDithered = properties.bitsPerSample == 16 && !renderer.isAudioUntouched();
 

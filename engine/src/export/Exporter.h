@@ -32,7 +32,7 @@ struct ExportResult {
   int64_t sizeBytes = 0;
 };
 
-// Receives increasing values from 0 to 1, at least 0.005 apart, on the thread of exportTrack.
+// Receives at most 200 increasing values, of which the last is 1, on the thread of exportTrack.
 using ExportProgressCallback = std::function<void(double progress)>;
 
 // Any thread but the audio thread. Blocks until the file is complete.
