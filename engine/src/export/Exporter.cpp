@@ -10,6 +10,7 @@
 #include "dsp/Limiter.h"
 #include "export/Cancellation.h"
 #include "export/EncodingPipeline.h"
+#include "export/Mp3Splice.h"
 
 namespace undertone {
 namespace {
@@ -28,8 +29,13 @@ double getCeilingDecibels(const OutputProperties& properties) {
 }
 
 void validateLength(int64_t frameCount, const OutputProperties& properties) {
-  if (frameCount == 0) {
-    throw EngineError(ErrorCode::kNothingToExport, "The output has 0 frames after its skips");
+  // An MP3 file with a single packet of audio cannot be recognized by its content.
+  const int minimumFrameCount =
+      properties.format == ExportFormat::kMp3 ? kMp3PacketFrameCount + 1 : 1;
+  if (frameCount < minimumFrameCount) {
+    throw EngineError(
+        ErrorCode::kNothingToExport,
+        "The output has only " + std::to_string(frameCount) + " frames after its skips");
   }
   const int64_t audioBytes = frameCount * 2 * properties.bitsPerSample / 8;
   if (properties.format == ExportFormat::kWav && audioBytes > kMaxWavAudioBytes) {

@@ -77,13 +77,10 @@ TEST_P(ExportEveryFormat, DoesNotClipALoudMasterWithReverbAndALayer) {
   EXPECT_LT(measureTruePeakDecibels(request.outputPath), 0);
 }
 
-TEST_P(ExportEveryFormat, ExportsATrackShorterThanOnePacket) {
-  const ExportRequest request = createFormatRequest(createTones({440}, 0.02, kSourceRate));
+TEST_P(ExportEveryFormat, ExportsAVeryShortTrack) {
+  const ExportRequest request = createFormatRequest(createTones({440}, 0.03, kSourceRate));
 
-  runExport(request);
-
-  const std::string samples = runFfmpeg({"-i", request.outputPath, "-f", "f32le", "-"});
-  EXPECT_NEAR(1000.0 * samples.size() / sizeof(StereoFrame) / kSourceRate, 20, 10);
+  EXPECT_NEAR(1000.0 * exportAndDecode(request).size() / kSourceRate, 30, 2);
 }
 
 TEST_P(ExportEveryFormat, CarriesTheTagsAndTheCover) {

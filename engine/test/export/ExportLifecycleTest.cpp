@@ -95,6 +95,10 @@ TEST_F(ExportLifecycle, RefusesAWhollySkippedTrack) {
   expectFailureWithoutOutput(request, "NOTHING_TO_EXPORT");
 }
 
+TEST_F(ExportLifecycle, RefusesAnMp3OfASinglePacket) {
+  expectFailureWithoutOutput(createNoiseRequest("mp3", 0.02), "NOTHING_TO_EXPORT");
+}
+
 TEST_F(ExportLifecycle, RefusesAnUnsupportedBitRate) {
   ExportRequest request = createNoiseRequest("mp3");
   request.bitrateKbps = 64;
