@@ -63,16 +63,19 @@ export const MIGRATIONS: string[][] = [
       updatedAt INTEGER NOT NULL
     )`,
     `CREATE TABLE ambientSounds (
-      id TEXT PRIMARY KEY,
-      status TEXT NOT NULL,
-      localUri TEXT,
+      soundId TEXT PRIMARY KEY,
       sizeBytes INTEGER NOT NULL,
       lastUsedAt INTEGER NOT NULL
     )`,
     `CREATE TABLE ambientLayers (
-      soundId TEXT PRIMARY KEY REFERENCES ambientSounds (id) ON DELETE CASCADE,
+      soundId TEXT PRIMARY KEY,
       volume REAL NOT NULL,
       active INTEGER NOT NULL
+    )`,
+    `CREATE TABLE ambientMixes (
+      id TEXT PRIMARY KEY,
+      name TEXT NOT NULL,
+      layersJson TEXT NOT NULL
     )`,
     `CREATE TABLE exportJobs (
       id TEXT PRIMARY KEY,
