@@ -134,7 +134,7 @@ test('dragging a queue row reorders the queue', async ({ app, page }) => {
   await handle.hover();
   const { x, y } = await handle.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(x, y + 400, { steps: 8 });
+  await page.mouse.move(x, y + 400, { steps: 40 });
   await page.mouse.up();
 
   await expect(handle).toHaveAttribute('aria-valuetext', '8 of 8');
