@@ -1,5 +1,5 @@
-import NativeSlider, { type SliderRef } from '@react-native-community/slider';
-import { useRef, useState, type ReactNode } from 'react';
+import NativeSlider from '@react-native-community/slider';
+import { useState, type ReactNode } from 'react';
 import {
   StyleSheet,
   View,
@@ -60,8 +60,6 @@ export function Slider({
   style,
 }: SliderProps) {
   const styles = useStyles();
-  // Without a stable ref, the library's web build loses its position when a render precedes layout.
-  const inputRef = useRef<SliderRef>(null);
   // Held while dragging, so that a snapped `value` does not pull the native slider back.
   const [dragStartValue, setDragStartValue] = useState<number | null>(null);
   const getPercent = (point: number) => clamp(((point - min) / (max - min || 1)) * 100, 0, 100);
@@ -113,7 +111,6 @@ export function Slider({
       </View>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <NativeSlider
-          ref={inputRef}
           tapToSeek
           value={dragStartValue ?? value}
           minimumValue={min}
