@@ -40,6 +40,9 @@ Grain GrainScheduler::scheduleGrain(SourceBuffer& source, const TimeMap& timeMap
   Grain grain{.sourceCenter = contiguousCenter, .isUnstretched = true};
   if (timeMap.rate != 1 || std::abs(mappedCenter - contiguousCenter) > kUnstretchedTolerance) {
     grain = chooseGrain(source, mappedCenter, timeMap.rate);
+  } else {
+    // An attack that has been played must not delay the response to a new rate.
+    onsetSearchIndex_ = std::max(onsetSearchIndex_, contiguousCenter);
   }
   grain.isContiguous = grain.sourceCenter == contiguousCenter;
   sourceCenter_ = grain.sourceCenter;
