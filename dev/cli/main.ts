@@ -5,6 +5,7 @@ import type { RunCommand } from './command';
 // Loaded on demand, so that a command does not pay for the imports of the others.
 const COMMANDS = new Map<string, () => Promise<{ runCommand: RunCommand }>>([
   ['export-track', () => import('./commands/exportTrack')],
+  ['parse-lyrics', () => import('./commands/parseLyrics')],
   ['probe-tracks', () => import('./commands/probeTracks')],
   ['record-playback', () => import('./commands/recordPlayback')],
 ]);
