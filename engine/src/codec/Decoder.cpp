@@ -89,6 +89,8 @@ int64_t Decoder::measureFrameCount() {
 }
 
 size_t Decoder::readFrames(std::span<StereoFrame> output) {
+  // The buffer is ahead only after a seek that threw, or when the file has been overwritten.
+  position_ = std::max(position_, bufferPosition_);
   size_t totalCount = 0;
   while (totalCount < output.size() && position_ < endPosition_) {
     const int64_t availableCount = std::min(getBufferEnd(), endPosition_) - position_;
@@ -122,8 +124,9 @@ bool Decoder::extendSeekIndex() {
 
 // Returns the first frame.
 const AVFrame& Decoder::openStream() {
-  demuxer_.emplace(file_);
-  codec_.emplace(*demuxer_);
+  auto demuxer = std::make_unique<Demuxer>(file_);
+  codec_ = std::make_unique<AudioCodec>(*demuxer);
+  demuxer_ = std::move(demuxer);
   const AVFrame* frame = codec_->decodeFrame(*demuxer_);
   if (frame == nullptr) {
     throw EngineError(ErrorCode::kDecodeFailed, "The file has no decodable audio frame");

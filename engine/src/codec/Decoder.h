@@ -67,8 +67,8 @@ class Decoder {
   SharedFile file_;
   // Null unless the file is a raw stream.
   std::shared_ptr<SeekIndex> seekIndex_;
-  std::optional<Demuxer> demuxer_;
-  std::optional<AudioCodec> codec_;
+  std::unique_ptr<Demuxer> demuxer_;
+  std::unique_ptr<AudioCodec> codec_;
   std::optional<StereoConverter> converter_;
   AudioProperties properties_;
   AVRational timeBase_ = {1, 1};
