@@ -28,6 +28,8 @@ async function startApp(): Promise<void> {
     await imports.getState().importCandidates(files.map((file) => ({ file })));
   };
   enableFontScaleEmulation();
+  // The slider library's web build can miss its first measurement, and repeats it only on a resize.
+  addEventListener('pointerdown', () => dispatchEvent(new Event('resize')), { capture: true });
   // Text that is measured before its font has loaded gets the wrong size.
   await Promise.all([...document.fonts].map((font) => font.load()));
   root.render(<App services={services} />);
