@@ -7,7 +7,11 @@ import { useConfirm } from '@/components/ui/ConfirmationProvider';
  * Asks before the screen closes while `hasChanges` is true. `message` says what is lost. Returns a
  * function that closes the screen without asking, for use after a save.
  */
-export function useUnsavedChangesGuard(hasChanges: boolean, message: string): () => void {
+export function useUnsavedChangesGuard(
+  hasChanges: boolean,
+  message: string,
+  onDiscard?: () => void,
+): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isBypassed = useRef(false);
@@ -22,6 +26,9 @@ export function useUnsavedChangesGuard(hasChanges: boolean, message: string): ()
         cancelLabel: 'Keep editing',
         isDestructive: true,
       }));
+    if (shouldLeave && !isBypassed.current) {
+      onDiscard?.();
+    }
     if (shouldLeave) {
       navigation.dispatch(data.action);
     }

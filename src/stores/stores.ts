@@ -21,7 +21,8 @@ export async function loadStores(services: Services): Promise<Stores> {
   const exports = await loadExportStore({ ...core, ...ambientStores });
 
   connectSession(core, getAmbientPlayback(ambientStores));
-  restoreQueue(core).catch(core.toasts.getState().showError);
+  // It loads the whole library, which must not delay the first screen.
+  setTimeout(() => restoreQueue(core).catch(core.toasts.getState().showError), 0);
   persistQueue(core);
   return { ...core, ...ambientStores, exports, lyrics: createLyricsStore(core), tags };
 }

@@ -16,13 +16,14 @@ interface SectionProps {
   /** Shown at the end of the label's row. */
   action?: ReactNode;
   children: ReactNode;
+  style?: ViewProps['style'];
 }
 
 /** A group of content under a small capitalized label. */
-export function Section({ label, action, children }: SectionProps) {
+export function Section({ label, action, children, style }: SectionProps) {
   const styles = useStyles();
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, style]}>
       <View style={styles.labelRow}>
         <AppText role="heading" size={11} weight={700} color="secondaryText" style={styles.label}>
           {label}

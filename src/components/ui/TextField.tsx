@@ -31,13 +31,23 @@ function ThemedInput({ style, ...inputProps }: InputProps) {
 interface TextFieldProps extends InputProps {
   label: string;
   error?: string | null;
+  /** Fills the free height of its parent. */
+  isFlexible?: boolean;
 }
 
-export function TextField({ label, error, style, onFocus, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  isFlexible,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Section label={label}>
+    <Section label={label} style={isFlexible && styles.flexible}>
       <ThemedInput
         aria-label={label}
         {...inputProps}
@@ -52,6 +62,7 @@ export function TextField({ label, error, style, onFocus, onBlur, ...inputProps 
         style={[
           styles.field,
           inputProps.multiline && styles.multilineField,
+          isFlexible && styles.flexible,
           isFocused && styles.focusedField,
           Boolean(error) && styles.invalidField,
           style,
@@ -111,6 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   multilineField: { minHeight: 96, textAlignVertical: 'top' },
+  flexible: { flex: 1, minHeight: 0 },
   focusedField: { borderColor: colors.accent },
   invalidField: { borderColor: colors.dangerText },
   searchBox: {
