@@ -1,27 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { getSoundNames } from '@/domain/ambientMix';
+import { getSound } from '@/domain/ambientSound';
+import { formatCount, joinDetails } from '@/domain/format';
 import type { Track } from '@/domain/track';
+import { useIsMixPlaying, useLayerCount, useMixLayers } from '@/hooks/useAmbientMix';
 import { useStores } from '@/hooks/useStores';
 import { useToasts } from '@/hooks/useToasts';
 import { useCurrentTrack, useEffectById } from '@/hooks/useTrack';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII } from '@/theme/tokens';
 
+import { getSoundIcon } from './ambient/ambientIcons';
+import { MixPlayPauseButton } from './ambient/MixPlayPauseButton';
+import { MixStatus } from './ambient/MixStatus';
 import { PlayPauseButton } from './PlayPauseButton';
-import { TrackSummary } from './TrackSummary';
+import { TrackSummary, UNKNOWN_ARTIST } from './TrackSummary';
+import { AppText } from './ui/AppText';
 import { IconButton } from './ui/IconButton';
+import { IconTile } from './ui/IconTile';
 import { Tappable } from './ui/Tappable';
 
 const HEIGHT = 64;
 const MARGIN = 12;
 
+function useIsVisible(): boolean {
+  const isMixStopped = useStore(useStores().ambientMix, (state) => state.status === 'stopped');
+  return useCurrentTrack() !== null || !isMixStopped;
+}
+
 /** Returns the room that a list leaves under its last row, above the safe area. */
 export function useMiniPlayerSpace(): number {
-  return useCurrentTrack() ? HEIGHT + MARGIN : 0;
+  return useIsVisible() ? HEIGHT + MARGIN : 0;
 }
 
 function ProgressLine({ durationMs }: { durationMs: number }) {
@@ -39,6 +54,12 @@ function TrackControls({ track }: { track: Track }) {
   const { player } = useStores();
   const { showError } = useToasts();
   const effect = useEffectById(track.activeEffectId);
+  const layerCount = useLayerCount();
+  const isMixPlaying = useIsMixPlaying();
+  const subtitle = joinDetails(
+    effect?.name ?? track.artist ?? UNKNOWN_ARTIST,
+    isMixPlaying && formatCount(layerCount, 'sound'),
+  );
   return (
     <>
       <ProgressLine durationMs={track.durationMs} />
@@ -47,7 +68,7 @@ function TrackControls({ track }: { track: Track }) {
         onPress={() => navigation.navigate('NowPlaying', undefined, { pop: true })}
         style={styles.summary}
       >
-        <TrackSummary track={track} coverSize={40} subtitle={effect?.name} />
+        <TrackSummary track={track} coverSize={40} subtitle={subtitle} />
       </Tappable>
       <PlayPauseButton size="small" />
       <IconButton
@@ -60,19 +81,51 @@ function TrackControls({ track }: { track: Track }) {
   );
 }
 
+function MixControls() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { stopMix } = useStores().ambientMix.getState();
+  const layers = useMixLayers();
+  const title = getSoundNames(layers).join(', ');
+  return (
+    <>
+      <Tappable
+        aria-label={`Ambient mix: ${title}`}
+        onPress={() => navigation.navigate('AmbientMixer', undefined, { pop: true })}
+        style={[styles.summary, styles.mixSummary]}
+      >
+        {layers[0] && (
+          <IconTile
+            icon={getSoundIcon(getSound(layers[0].soundId))}
+            size={40}
+            backgroundColor="accentWash"
+          />
+        )}
+        <View style={styles.mixText}>
+          <AppText weight={600} numberOfLines={1}>
+            {title}
+          </AppText>
+          <MixStatus numberOfLines={1} />
+        </View>
+      </Tappable>
+      <MixPlayPauseButton size="small" />
+      <IconButton icon={X} label="Stop mix" onPress={stopMix} />
+    </>
+  );
+}
+
 /** Floats over the bottom of a `Screen`. */
 export function MiniPlayer() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const track = useCurrentTrack();
-  if (!track) {
+  const isVisible = useIsVisible();
+  if (!isVisible) {
     return null;
   }
   return (
     <View style={[styles.shadow, { bottom: Math.max(insets.bottom, MARGIN) }]}>
-      <View style={styles.card}>
-        <TrackControls track={track} />
-      </View>
+      <View style={styles.card}>{track ? <TrackControls track={track} /> : <MixControls />}</View>
     </View>
   );
 }
@@ -98,5 +151,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   summary: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', paddingLeft: 12 },
+  mixSummary: { alignItems: 'center', gap: 12 },
+  mixText: { flex: 1 },
   progressLine: { position: 'absolute', top: 0, height: 2, backgroundColor: colors.accent },
 }));
