@@ -62,6 +62,10 @@ export const MIGRATIONS: string[][] = [
       offsetMs INTEGER NOT NULL,
       updatedAt INTEGER NOT NULL
     )`,
+    `CREATE TABLE lyricsDrafts (
+      trackId TEXT PRIMARY KEY REFERENCES tracks (id) ON DELETE CASCADE,
+      text TEXT NOT NULL
+    )`,
     `CREATE TABLE ambientSounds (
       soundId TEXT PRIMARY KEY,
       sizeBytes INTEGER NOT NULL,

@@ -6,7 +6,7 @@ import { listRuntimePackages, type RuntimePackage } from './runtimePackages';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const FONT_LICENSE_PATH = 'node_modules/@expo-google-fonts/inter/LICENSE_FONT';
-const LICENSE_FILE_PATTERN = /^licen[cs]e(-mit)?(\.md|\.txt)?$/i;
+const LICENSE_FILE_PATTERN = /^licen[cs]e([.-]|$)/i;
 
 export const LICENSES_PATH = path.join(PROJECT_DIRECTORY, 'src/assets/licenses.json');
 
@@ -21,11 +21,12 @@ function readStandardText(license: string, notice: string): string {
 }
 
 /** A package without a licence file gets the standard text of the licence that it declares. */
-function readPackageLicense({ name, license, author, directory }: RuntimePackage): Library {
+function readPackageLicense(runtimePackage: RuntimePackage): Library {
+  const { name, author, directory, licenses, license = licenses?.[0]?.type } = runtimePackage;
   if (!license) {
     throw new Error(`Package "${name}" has no "license" field`);
   }
-  const fileName = readdirSync(directory).find((entry) => LICENSE_FILE_PATTERN.test(entry));
+  const fileName = readdirSync(directory).sort().find((entry) => LICENSE_FILE_PATTERN.test(entry));
   if (fileName) {
     return { name, license, text: readFileSync(path.join(directory, fileName), 'utf8') };
   }

@@ -11,6 +11,8 @@ const IMPLICIT_PACKAGE_NAMES = ['@babel/runtime'];
 interface Manifest {
   name: string;
   license?: string;
+  /** The deprecated form of `license`. */
+  licenses?: { type: string }[];
   author?: string | { name: string };
   dependencies?: Record<string, string>;
 }

@@ -38,7 +38,7 @@ export function AmbientMixerScreen() {
   return (
     <Screen>
       <ScreenHeader title="Ambient Mixer" action={<SleepTimerButton variant="ghost" />} />
-      <ChipRow
+      <ChipRow<AmbientCategory>
         label="Categories"
         options={CATEGORY_OPTIONS}
         selectedValue={category}
