@@ -209,6 +209,20 @@ describe('createPhoneMediaSession on Android only', () => {
     expect(commands).toEqual([CALL_BEGAN]);
   });
 
+  it.each([
+    [3600, 'a call', system.beginCall],
+    [5, 'another player', system.startOtherPlayer],
+    [5, 'the user', () => {}],
+  ])('stays in the foreground for %i s when paused by %s', async (seconds, _cause, action) => {
+    const { session } = await createPlayingSession('android');
+    action();
+    await deliverEvents();
+
+    await session.setState(PAUSED);
+
+    expect(player.options.android.stopForegroundGracePeriod).toBe(seconds);
+  });
+
   it('does not take the audio focus back by pausing', async () => {
     const { session } = await createPlayingSession('android');
     system.startOtherPlayer();

@@ -92,7 +92,7 @@ export function createPhoneMediaSession(fileSystem: FileSystem): MediaSession {
           clearTimeout(noticeTimer);
           isInterrupted = false;
         }
-        await (state ? player.showState(state) : player.removeSession());
+        await (state ? player.showState(state, isInterrupted) : player.removeSession());
         isPlayRequested = state?.isPlaying ?? false;
       }).catch((error: unknown) => {
         throw convertNativeError(error, 'INTERNAL');

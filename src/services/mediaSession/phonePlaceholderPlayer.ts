@@ -10,11 +10,16 @@ import { writeSilentFile } from './phoneSilentFile';
 
 const AMBIENT_DURATION_MS = 12 * 60 * 60 * 1000;
 
+// How long Android's service stays in the foreground after a pause. It may not return there from
+// the background without a user action, so it has to outlast a call.
+const PAUSE_GRACE_SECONDS = 5;
+const INTERRUPTION_GRACE_SECONDS = 60 * 60;
+
 /** Mirrors a session's state in the library's own player, which plays silence. Not reentrant. */
 export interface PlaceholderPlayer {
   /** Android refuses this in the background; it is then tried again before the next load. */
   setUpPlayer(): Promise<void>;
-  showState(state: MediaSessionState): Promise<void>;
+  showState(state: MediaSessionState, isInterrupted: boolean): Promise<void>;
   removeSession(): Promise<void>;
   /** Android requests the audio focus only when a load or a seek completes. */
   markFocusLost(): void;
@@ -24,15 +29,20 @@ function getItemKey({ title, subtitle, coverUri, timeline }: MediaSessionState):
   return JSON.stringify([title, subtitle, coverUri, timeline?.durationMs]);
 }
 
-function updateControls(hasTimeline: boolean): Promise<void> {
+function updateOptions(hasTimeline: boolean, isResumeExpected: boolean): Promise<void> {
   const buttons = hasTimeline
     ? [Capability.SkipToPrevious, Capability.Play, Capability.Pause, Capability.SkipToNext]
     : [Capability.Play, Capability.Pause];
   return TrackPlayer.updateOptions({
     capabilities: hasTimeline ? [...buttons, Capability.SeekTo] : buttons,
     compactCapabilities: buttons,
-    // Otherwise the library ducks only its own, silent player, and the engine plays on.
-    android: { alwaysPauseOnInterruption: true },
+    android: {
+      // Otherwise the library ducks only its own, silent player, and the engine plays on.
+      alwaysPauseOnInterruption: true,
+      stopForegroundGracePeriod: isResumeExpected
+        ? INTERRUPTION_GRACE_SECONDS
+        : PAUSE_GRACE_SECONDS,
+    },
   });
 }
 
@@ -59,7 +69,7 @@ export function createPlaceholderPlayer(fileSystem: FileSystem): PlaceholderPlay
 
   async function loadItem({ title, subtitle, coverUri, timeline }: MediaSessionState) {
     await setUpPlayer();
-    await updateControls(timeline !== null);
+    await updateOptions(timeline !== null, false);
     const url = await writeSilentFile(fileSystem, timeline?.durationMs ?? AMBIENT_DURATION_MS);
     const metadata: NowPlayingMetadata = {
       title,
@@ -76,12 +86,13 @@ export function createPlaceholderPlayer(fileSystem: FileSystem): PlaceholderPlay
 
   return {
     setUpPlayer,
-    async showState(state) {
+    async showState(state, isInterrupted) {
       if (!state.isPlaying) {
         // A paused app must not take the audio focus from another one, as a load or a seek would.
         if (loadedItemKey === null) {
           return;
         }
+        await updateOptions(state.timeline !== null, isInterrupted && !isFocusLost);
         await TrackPlayer.pause();
         if (isFocusLost) {
           return;
@@ -105,6 +116,7 @@ export function createPlaceholderPlayer(fileSystem: FileSystem): PlaceholderPlay
         return;
       }
       loadedItemKey = null;
+      await updateOptions(false, false);
       // Android leaves the foreground only after it has posted a paused notification. reset() is
       // avoided because on iOS it deactivates the audio session that the engine shares.
       await TrackPlayer.pause();
