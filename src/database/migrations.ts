@@ -88,6 +88,7 @@ export const MIGRATIONS: string[][] = [
       format TEXT NOT NULL,
       bitrateKbps INTEGER,
       includeAmbient INTEGER NOT NULL,
+      includeBalance INTEGER NOT NULL,
       status TEXT NOT NULL,
       progress REAL NOT NULL,
       fileName TEXT NOT NULL,

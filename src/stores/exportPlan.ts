@@ -1,0 +1,76 @@
+import { getEffectParameters } from '@/domain/effect';
+import { estimateSizeBytes } from '@/domain/exportEstimate';
+import { createExportFileName } from '@/domain/exportFileName';
+import {
+  isJobActive,
+  isJobDone,
+  isLossless,
+  type ExportJob,
+  type ExportOptions,
+} from '@/domain/exportJob';
+import { createId } from '@/domain/id';
+import { getPlayLengthMs } from '@/domain/playLength';
+import type { Track } from '@/domain/track';
+import type { TrackSettings } from '@/services/audioEngine/audioEngine';
+
+import { findEffect } from './effectStore';
+import { getTrackSettings, type CatalogStores } from './trackCatalog';
+
+export interface ExportPlan {
+  track: Track;
+  options: ExportOptions;
+  settings: TrackSettings;
+  effectName: string | null;
+  durationMs: number;
+  /** An estimate. */
+  sizeBytes: number;
+}
+
+/** Applies `options` to the settings with which `track` plays. */
+export function createExportPlan(
+  stores: CatalogStores,
+  track: Track,
+  options: ExportOptions,
+): ExportPlan {
+  const effect = findEffect(stores.effects.getState(), options.effectId);
+  const settings: TrackSettings = {
+    ...getTrackSettings(stores, track.id),
+    effect: getEffectParameters(effect),
+    ...(!options.includeBalance && { balanceL: 1, balanceR: 1 }),
+  };
+  const durationMs = getPlayLengthMs(track.durationMs, settings);
+  return {
+    track,
+    options: { ...options, effectId: effect?.id ?? null },
+    settings,
+    effectName: effect?.name ?? null,
+    durationMs: Math.round(durationMs),
+    sizeBytes: estimateSizeBytes(track, options, durationMs),
+  };
+}
+
+/** Returns a queued job whose file name differs from those of the files of `otherJobs`. */
+export function createExportJob(plan: ExportPlan, otherJobs: ExportJob[]): ExportJob {
+  const { track, options, settings, effectName, durationMs, sizeBytes } = plan;
+  const label = effectName ?? (settings.segments.length > 0 ? 'Edit' : null);
+  const takenNames = otherJobs
+    .filter((job) => isJobActive(job) || isJobDone(job))
+    .map((job) => job.fileName);
+  return {
+    ...options,
+    id: createId(),
+    trackId: track.id,
+    bitrateKbps: isLossless(options.format) ? null : options.bitrateKbps,
+    status: 'queued',
+    progress: 0,
+    fileName: createExportFileName(
+      { title: track.title, label, format: options.format },
+      takenNames,
+    ),
+    outputUri: null,
+    error: null,
+    durationMs,
+    sizeBytes,
+    createdAt: Date.now(),
+  };
+}
