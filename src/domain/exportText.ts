@@ -38,6 +38,14 @@ export function formatExportedFile(job: ExportJob): string {
   );
 }
 
+/** Returns the details of a finished job's file, or the reason why there is none. */
+export function describeJobResult(job: ExportJob): string {
+  if (job.error !== null) {
+    return getExportErrorMessage(job.error);
+  }
+  return job.status === 'cancelled' ? 'Cancelled' : formatExportedFile(job);
+}
+
 /** Formats the space that the finished exports use, as in "3 files · 24.1 MB". */
 export function formatExportStorage(jobs: ExportJob[]): string {
   const doneJobs = jobs.filter(isJobDone);

@@ -1,5 +1,5 @@
 import { getEffectParameters } from '@/domain/effect';
-import { estimateSizeBytes } from '@/domain/exportEstimate';
+import { estimateSizeBytes, MAX_WAV_AUDIO_BYTES } from '@/domain/exportEstimate';
 import { createExportFileName } from '@/domain/exportFileName';
 import {
   isJobActive,
@@ -8,6 +8,7 @@ import {
   type ExportJob,
   type ExportOptions,
 } from '@/domain/exportJob';
+import { getExportErrorMessage } from '@/domain/exportText';
 import { createId } from '@/domain/id';
 import { getPlayLengthMs } from '@/domain/playLength';
 import type { Track } from '@/domain/track';
@@ -47,6 +48,23 @@ export function createExportPlan(
     durationMs: Math.round(durationMs),
     sizeBytes: estimateSizeBytes(track, options, durationMs),
   };
+}
+
+/** Returns the user's text for why `plan` cannot give a useful file, or null when it can. */
+export function validatePlan(plan: ExportPlan): string | null {
+  if (plan.track.isMissing) {
+    return getExportErrorMessage('FILE_NOT_FOUND');
+  }
+  if (plan.durationMs === 0) {
+    return getExportErrorMessage('NOTHING_TO_EXPORT');
+  }
+  if (plan.options.format === 'wav' && plan.sizeBytes > MAX_WAV_AUDIO_BYTES) {
+    return getExportErrorMessage('WAV_TOO_LARGE');
+  }
+  if (plan.settings.balanceL === 0 && plan.settings.balanceR === 0) {
+    return 'Both ears are at 0%, so the file would be silent. Turn off the ear balance.';
+  }
+  return null;
 }
 
 /** Returns a queued job whose file name differs from those of the files of `otherJobs`. */

@@ -21,8 +21,8 @@ import { createExportRunner, type RenderProgress } from './exportRunner';
 export interface ExportState {
   /** The newest job first. */
   jobs: ExportJob[];
-  /** Per track, the job that its Export screen shows: the latest of this launch, until dismissed. */
-  currentJobIds: Map<string, string>;
+  /** Per track, the job that its Export screen shows. It starts as the latest of this launch. */
+  currentJobIds: Map<string, string | null>;
   /** The latest report from the engine. It is apart from `jobs` because it changes often. */
   renderProgress: RenderProgress | null;
   /**
@@ -31,7 +31,8 @@ export interface ExportState {
    */
   startExport(track: Track, options: ExportOptions): Promise<void>;
   cancelJob(jobId: string): Promise<void>;
-  dismissCurrentJob(trackId: string): void;
+  /** Does nothing while the track has an active job, which stays the current one. */
+  setCurrentJob(trackId: string, jobId: string | null): void;
   /** Deletes a job that is not active, with its file. */
   deleteJob(job: ExportJob): Promise<void>;
   shareFile(job: ExportJob): Promise<void>;
@@ -66,6 +67,10 @@ export async function loadExportStore(stores: CoreStores & AmbientStores): Promi
     return store.getState().jobs.some((job) => job.id === jobId && isJobActive(job));
   }
 
+  function hasActiveJob(trackId: string): boolean {
+    return store.getState().jobs.some((job) => job.trackId === trackId && isJobActive(job));
+  }
+
   /** Changes only an active job: a cancelled one stays cancelled while its render winds down. */
   function publishChanges(jobId: string, changes: Partial<ExportJob>) {
     store.setState(({ jobs }) => ({
@@ -96,7 +101,7 @@ export async function loadExportStore(stores: CoreStores & AmbientStores): Promi
   }
 
   async function queueJob(track: Track, options: ExportOptions) {
-    if (store.getState().jobs.some((job) => job.trackId === track.id && isJobActive(job))) {
+    if (hasActiveJob(track.id)) {
       return;
     }
     const plan = createExportPlan(stores, track, options);
@@ -138,15 +143,17 @@ export async function loadExportStore(stores: CoreStores & AmbientStores): Promi
 
     async cancelJob(jobId) {
       if (runner.cancelJob(jobId)) {
+        const otherEntries = [...get().currentJobIds].filter(([, id]) => id !== jobId);
+        set({ currentJobIds: new Map(otherEntries) });
         showToast('Export cancelled');
         await endJob(jobId, 'cancelled', null);
       }
     },
 
-    dismissCurrentJob(trackId) {
-      const currentJobIds = new Map(get().currentJobIds);
-      currentJobIds.delete(trackId);
-      set({ currentJobIds });
+    setCurrentJob(trackId, jobId) {
+      if (!hasActiveJob(trackId)) {
+        set({ currentJobIds: new Map(get().currentJobIds).set(trackId, jobId) });
+      }
     },
 
     async deleteJob(job) {

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TrackSummary } from '@/components/TrackSummary';
+import { Card } from '@/components/ui/Card';
+import { getErrorCode, type ErrorCode } from '@/domain/errors';
+import { isJobActive, type ExportJob, type ExportOptions } from '@/domain/exportJob';
+import { formatCount, joinDetails } from '@/domain/format';
+import { useStores } from '@/hooks/useStores';
+import type { ExportPlan } from '@/stores/exportPlan';
+import { PAGE_PADDING } from '@/theme/tokens';
+
+import { ExportForm } from './ExportForm';
+import { JobProgress } from './JobProgress';
+import { StartPanel } from './StartPanel';
+
+const PANEL_MARGIN = 12;
+
+interface ExportSetupProps {
+  plan: ExportPlan;
+  currentJob: ExportJob | null;
+  onChange(changes: Partial<ExportOptions>): void;
+}
+
+function describePlan({ effectName, settings }: ExportPlan): string {
+  const segmentCount = settings.segments.length;
+  return joinDetails(
+    effectName ?? 'No effect',
+    segmentCount > 0 && formatCount(segmentCount, 'segment'),
+  );
+}
+
+/** The options of an export, above a panel that starts it and then shows its progress. */
+export function ExportSetup({ plan, currentJob, onChange }: ExportSetupProps) {
+  const { track, options } = plan;
+  const { startExport, setCurrentJob } = useStores().exports.getState();
+  const insets = useSafeAreaInsets();
+  const [isStarting, setIsStarting] = useState(false);
+  const [startErrorCode, setStartErrorCode] = useState<ErrorCode | null>(null);
+  const activeJob = currentJob && isJobActive(currentJob) ? currentJob : null;
+
+  async function submitOptions() {
+    setIsStarting(true);
+    setStartErrorCode(null);
+    await startExport(track, options).catch((error) => setStartErrorCode(getErrorCode(error)));
+    setIsStarting(false);
+  }
+
+  function changeOptions(changes: Partial<ExportOptions>) {
+    setCurrentJob(track.id, null);
+    setStartErrorCode(null);
+    onChange(changes);
+  }
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Card style={styles.trackCard}>
+          <TrackSummary track={track} subtitle={describePlan(plan)} />
+        </Card>
+        <ExportForm
+          track={track}
+          options={options}
+          isLocked={!!activeJob}
+          onChange={changeOptions}
+        />
+      </ScrollView>
+      <View style={[styles.dock, { paddingBottom: insets.bottom + PANEL_MARGIN }]}>
+        <Card style={styles.panel}>
+          {activeJob ? (
+            <JobProgress
+              job={activeJob}
+              title={activeJob.status === 'queued' ? 'After the current export' : 'Exporting…'}
+            />
+          ) : (
+            <StartPanel
+              plan={plan}
+              errorCode={startErrorCode ?? currentJob?.error ?? null}
+              isStarting={isStarting}
+              onStart={submitOptions}
+            />
+          )}
+        </Card>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 16, paddingHorizontal: PAGE_PADDING, paddingTop: 8, paddingBottom: 8 },
+  trackCard: { flexDirection: 'row', padding: 10 },
+  dock: { paddingHorizontal: PAGE_PADDING, paddingTop: 8 },
+  panel: { padding: 14 },
+});
