@@ -53,7 +53,10 @@ test('layers go on under a paused track', async ({ app, page }) => {
 
   await app.audio.findSpan(undefined, 100, (audio) => measureRms(audio).left < 0.1);
   await expectContinuousSound(app);
-  expect((await app.host.getState()).mediaSession).toMatchObject({ title: 'Rain', isPlaying: true });
+  expect((await app.host.getState()).mediaSession).toMatchObject({
+    title: 'Rain',
+    isPlaying: true,
+  });
 });
 
 test('the master volume silences the layers', async ({ app, page }) => {

@@ -26,7 +26,9 @@ function readPackageLicense(runtimePackage: RuntimePackage): Library {
   if (!license) {
     throw new Error(`Package "${name}" has no "license" field`);
   }
-  const fileName = readdirSync(directory).sort().find((entry) => LICENSE_FILE_PATTERN.test(entry));
+  const fileName = readdirSync(directory)
+    .sort()
+    .find((entry) => LICENSE_FILE_PATTERN.test(entry));
   if (fileName) {
     return { name, license, text: readFileSync(path.join(directory, fileName), 'utf8') };
   }

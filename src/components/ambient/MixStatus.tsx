@@ -7,7 +7,8 @@ import { useSleepTimerSummary } from '@/hooks/useSleepTimer';
 export function MixStatus({ numberOfLines }: { numberOfLines?: number }) {
   const layerCount = useLayerCount();
   const isPlaying = useIsMixPlaying();
-  const timerSummary = useSleepTimerSummary();
+  // Non-breaking spaces move the summary to a second line as a whole.
+  const timerSummary = useSleepTimerSummary()?.replace(/ /g, '\u00a0');
   return (
     <AppText size={12} color="secondaryText" isTabular numberOfLines={numberOfLines}>
       {joinDetails(formatCount(layerCount, 'sound'), isPlaying ? timerSummary : 'paused')}

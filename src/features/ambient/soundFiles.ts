@@ -3,7 +3,9 @@ import { isKnownSound, type AmbientSound } from '@/domain/ambientSound';
 import { AppError, getErrorDetail } from '@/domain/errors';
 import type { Services } from '@/services/services';
 
-const DURATION_TOLERANCE_MS = 100;
+const BUCKET_DURATION_MS = 100;
+/** Distinct from the ids of displayed waveforms, whose progress and cancellation go by id. */
+const VERIFICATION_REQUEST_ID = -1;
 
 type SoundServices = Pick<Services, 'ambientFetcher' | 'audioEngine' | 'fileSystem'>;
 
@@ -12,20 +14,20 @@ export function createSoundFiles({ ambientFetcher, audioEngine, fileSystem }: So
   const directory = `${fileSystem.cacheDirectory}/ambient`;
   const getPath = (soundId: string) => `${directory}/${soundId}`;
 
-  /** Resolves to the file's size when it has the catalogue's length and the engine decodes it. */
+  /** Resolves to the file's size when the whole file decodes to the catalogue's duration. */
   async function verifyDownload(sound: AmbientSound, path: string): Promise<number> {
-    const layerId = `verify-${sound.id}`;
     try {
-      const { durationMs, sizeBytes } = await audioEngine.readTags({ path }, null);
-      if (durationMs < sound.durationMs - DURATION_TOLERANCE_MS) {
-        throw new Error(`durationMs is ${durationMs}, expected ${sound.durationMs}`);
+      const [{ sizeBytes }, peaks] = await Promise.all([
+        audioEngine.readTags({ path }, null),
+        audioEngine.getWaveform(VERIFICATION_REQUEST_ID, { path }, BUCKET_DURATION_MS),
+      ]);
+      const decodedMs = peaks.length * BUCKET_DURATION_MS;
+      if (decodedMs < sound.durationMs - BUCKET_DURATION_MS) {
+        throw new Error(`decoded ${decodedMs} ms, expected ${sound.durationMs} ms`);
       }
-      await audioEngine.loadLayer(layerId, path);
       return sizeBytes;
     } catch (error) {
       throw new AppError('INVALID_RESPONSE', `${sound.remoteKey}: ${getErrorDetail(error)}`);
-    } finally {
-      audioEngine.unloadLayer(layerId);
     }
   }
 

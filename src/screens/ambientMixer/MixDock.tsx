@@ -114,7 +114,7 @@ export function MixDock() {
             <MixStatus />
           ) : (
             <AppText size={12} color="secondaryText">
-              Tap a sound, or start with a mix
+              Tap a sound to start
             </AppText>
           )}
         </View>

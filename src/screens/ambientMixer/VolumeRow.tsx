@@ -63,8 +63,8 @@ export function VolumeRow(props: VolumeRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  name: { width: 90, marginLeft: 10, marginRight: 4 },
+  name: { width: 88, marginLeft: 10, marginRight: 4 },
   slider: { flex: 1 },
-  value: { minWidth: 46, height: VOLUME_ROW_HEIGHT, justifyContent: 'center' },
+  value: { minWidth: 50, height: VOLUME_ROW_HEIGHT, justifyContent: 'center' },
   removeSlot: { width: 44 },
 });

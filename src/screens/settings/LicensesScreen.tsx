@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-// Metro's inline requires load this file at its first use, so it is read only inside components.
-import licenses from '@/assets/licenses.json';
+// Metro defers a named import until its first use, which keeps this file off the launch path.
+import { libraries, paragraphs } from '@/assets/licenses.json';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,7 +13,7 @@ import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { PAGE_PADDING } from '@/theme/tokens';
 
-type Library = (typeof licenses.libraries)[number];
+type Library = (typeof libraries)[number];
 
 export function LicensesScreen() {
   const insets = useSafeAreaInsets();
@@ -24,7 +24,7 @@ export function LicensesScreen() {
     <Screen>
       <ScreenHeader title="Licences" />
       <FlashList
-        data={licenses.libraries}
+        data={libraries}
         keyExtractor={({ name }) => name}
         contentContainerStyle={{ paddingBottom: insets.bottom + PAGE_PADDING }}
         ListHeaderComponent={
@@ -49,7 +49,7 @@ export function LicensesScreen() {
         <ScrollView contentContainerStyle={styles.paragraphs}>
           {library?.paragraphIndexes.map((paragraphIndex, index) => (
             <AppText key={index} size={13} selectable>
-              {licenses.paragraphs[paragraphIndex]}
+              {paragraphs[paragraphIndex]}
             </AppText>
           ))}
         </ScrollView>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { downloadSounds, getStatus } from '@test/support/ambientMix';
 import { dragSlider, pressControl, renderApp } from '@test/support/renderApp';
@@ -40,7 +40,7 @@ describe('SettingsScreen', () => {
 
   it('clears the cache after confirmation', async () => {
     const app = await renderSettings(['thunder']);
-    await pressControl('Clear cache');
+    fireEvent.press(screen.getByRole('button', { name: 'Clear cache' }));
     await pressControl('Clear');
     await screen.findByText('No sounds downloaded', {}, { timeout: 20_000 });
     expect(getStatus(app, 'thunder')).toBe('remote');

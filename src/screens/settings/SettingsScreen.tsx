@@ -31,8 +31,8 @@ const THEME_OPTIONS = [
 
 const PRIVACY_STATEMENT =
   'Undertone has no account, collects no data and shares none. Your music never leaves this ' +
-  'device unless you share it. It goes online only when you search for lyrics or a cover, or ' +
-  'download a sound. Only that request is sent, and it is always encrypted.';
+  'device unless you share it. The app goes online only when you search for lyrics or a ' +
+  'cover, or download a sound. Only that request is sent, and it is always encrypted.';
 
 function CrossfadeCard() {
   const { crossfadeMs, updateSettings } = useStore(useStores().settings);

@@ -1,11 +1,6 @@
 import { AppError } from '@/domain/errors';
 import { encodeFakeAudio } from '@test/fakes/fakeAudioFile';
-import {
-  addSounds,
-  downloadSounds,
-  getEngineLayerIds,
-  getStatus,
-} from '@test/support/ambientMix';
+import { addSounds, downloadSounds, getEngineLayerIds, getStatus } from '@test/support/ambientMix';
 import { flushPromises, restartStores, startStores } from '@test/support/testStores';
 
 const THUNDER_PATH = '/app/cache/ambient/thunder';
