@@ -13,6 +13,8 @@ const esModulePackages = [
 ];
 
 const sharedOptions = {
+  // Otherwise each use of Math goes through the sandbox's proxy, which slows audio tests sevenfold.
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [`node_modules/(?!(${esModulePackages.join('|')})/)`],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
 };
