@@ -52,7 +52,7 @@ export function findCurrentJob(state: ExportState, trackId: string): ExportJob |
 export async function loadExportStore(stores: CoreStores & AmbientStores): Promise<ExportStore> {
   const { database, services } = stores;
   const { fileSystem, fileSharing } = services;
-  const { showToast, showError } = stores.toasts.getState();
+  const { showToast, showError, showErrorMessage } = stores.toasts.getState();
   const storedJobs = await repository.selectJobs(database);
   const runExclusive = pLimit(1);
   const runner = createExportRunner(stores, {
@@ -90,7 +90,7 @@ export async function loadExportStore(stores: CoreStores & AmbientStores): Promi
 
   async function failJob(jobId: string, code: ErrorCode) {
     if (isActive(jobId)) {
-      showToast(`Export failed. ${getExportErrorMessage(code)}`);
+      showErrorMessage(`Export failed. ${getExportErrorMessage(code)}`);
       await endJob(jobId, 'failed', code);
     }
   }

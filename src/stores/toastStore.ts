@@ -14,6 +14,7 @@ export interface ToastState {
   showToast(message: string, action?: Toast['action']): void;
   /** Shows the user's text for any thrown value; pass it to `catch`. */
   showError(error: unknown): void;
+  showErrorMessage(message: string): void;
   dismissToast(): void;
 }
 
@@ -21,12 +22,12 @@ export type ToastStore = StoreApi<ToastState>;
 
 export function createToastStore(): ToastStore {
   let lastId = 0;
-  return createStore<ToastState>((set) => ({
+  return createStore<ToastState>((set, get) => ({
     toast: null,
     showToast: (message, action) =>
       set({ toast: { id: ++lastId, message, isError: false, action } }),
-    showError: (error) =>
-      set({ toast: { id: ++lastId, message: getErrorMessage(error), isError: true } }),
+    showError: (error) => get().showErrorMessage(getErrorMessage(error)),
+    showErrorMessage: (message) => set({ toast: { id: ++lastId, message, isError: true } }),
     dismissToast: () => set({ toast: null }),
   }));
 }
