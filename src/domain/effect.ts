@@ -23,6 +23,12 @@ export interface Effect extends EffectParameters {
   updatedAt: number;
 }
 
+export const NO_EFFECT_NAME = 'None';
+export const SKIP_NAME = 'Skip';
+export const MAX_EFFECT_NAME_LENGTH = 40;
+/** In semitones; the templates store their pitch rounded. */
+const TAPE_PITCH_TOLERANCE = 0.01;
+
 /** The parameters of "None". */
 export const NEUTRAL_EFFECT: EffectParameters = {
   speed: 1,
@@ -48,4 +54,47 @@ export function getEffectParameters(effect: EffectParameters | null | undefined)
   const { speed, pitchSemitones, reverbMix, reverbRoom, lowpassHz, radio, rotationHz } =
     effect ?? NEUTRAL_EFFECT;
   return { speed, pitchSemitones, reverbMix, reverbRoom, lowpassHz, radio, rotationHz };
+}
+
+export function areEffectParametersEqual(first: EffectParameters, second: EffectParameters) {
+  return JSON.stringify(getEffectParameters(first)) === JSON.stringify(getEffectParameters(second));
+}
+
+/** Returns the pitch shift of a tape that runs at `speed`. */
+export function getTapePitch(speed: number): number {
+  return 12 * Math.log2(speed);
+}
+
+/** False at speed 1, where a pitch of 0 says nothing about the user's intent. */
+export function hasTapePitch({ speed, pitchSemitones }: EffectParameters): boolean {
+  return speed !== 1 && Math.abs(pitchSemitones - getTapePitch(speed)) < TAPE_PITCH_TOLERANCE;
+}
+
+function getNameKey(name: string): string {
+  return name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** Returns the user's text for an invalid `name`, or null. `otherEffects` excludes the named one. */
+export function getEffectNameError(name: string, otherEffects: Effect[]): string | null {
+  const key = getNameKey(name);
+  if (key === '') {
+    return 'Give your effect a name.';
+  }
+  if (name.trim().length > MAX_EFFECT_NAME_LENGTH) {
+    return `Use ${MAX_EFFECT_NAME_LENGTH} characters or fewer.`;
+  }
+  const usedNames = [NO_EFFECT_NAME, SKIP_NAME, ...otherEffects.map((effect) => effect.name)];
+  const duplicateName = usedNames.find((usedName) => getNameKey(usedName) === key);
+  return duplicateName ? `“${duplicateName}” is already taken. Try another name.` : null;
+}
+
+/** Returns the first unused name of "Name copy", "Name copy 2" and so on. */
+export function createCopyName(name: string, effects: Effect[]): string {
+  for (let copyNumber = 1; ; copyNumber++) {
+    const suffix = copyNumber === 1 ? ' copy' : ` copy ${copyNumber}`;
+    const copyName = name.slice(0, MAX_EFFECT_NAME_LENGTH - suffix.length).trimEnd() + suffix;
+    if (getEffectNameError(copyName, effects) === null) {
+      return copyName;
+    }
+  }
 }

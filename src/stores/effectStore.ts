@@ -1,8 +1,16 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import bundledTemplates from '@/assets/effectTemplates.json';
 import * as repository from '@/database/effectRepository';
-import type { Effect } from '@/domain/effect';
+import {
+  getEffectNameError,
+  getEffectParameters,
+  type Effect,
+  type EffectParameters,
+} from '@/domain/effect';
+import { AppError } from '@/domain/errors';
+import { createId } from '@/domain/id';
 
 import type { StoreContext } from './storeContext';
 
@@ -16,6 +24,12 @@ const TEMPLATES: Effect[] = bundledTemplates.map((template) => ({
 export interface EffectState {
   /** The user's own effects, then the templates. */
   effects: Effect[];
+  /** Rejects an empty or duplicate name, as `updateEffect` does. */
+  createEffect(name: string, parameters: EffectParameters): Promise<Effect>;
+  /** Rejects for a template. */
+  updateEffect(effectId: string, name: string, parameters: EffectParameters): Promise<Effect>;
+  /** Rejects for a template. Screens call `deleteEffectEverywhere`, which updates the other stores. */
+  deleteEffect(effectId: string): Promise<void>;
 }
 
 export type EffectStore = StoreApi<EffectState>;
@@ -33,7 +47,58 @@ export async function loadEffectStore({ database }: StoreContext): Promise<Effec
     TEMPLATES.filter((template) => !storedIds.has(template.id)),
   );
 
-  return createStore<EffectState>(() => ({
-    effects: [...storedEffects.filter((effect) => !effect.isTemplate), ...TEMPLATES],
-  }));
+  // Writes run one at a time, so that each name is validated against the previous write.
+  const runExclusive = pLimit(1);
+
+  return createStore<EffectState>((set, get) => {
+    function getOtherEffects(effectId: string): Effect[] {
+      return get().effects.filter((effect) => effect.id !== effectId);
+    }
+
+    function getCustomEffect(effectId: string): Effect {
+      const effect = findEffect(get(), effectId);
+      if (!effect || effect.isTemplate) {
+        throw new AppError('INVALID_ARGUMENT', `No custom effect has the id ${effectId}`);
+      }
+      return effect;
+    }
+
+    /** Returns the validated columns that a save writes. */
+    function createChanges(effectId: string, name: string, parameters: EffectParameters) {
+      if (getEffectNameError(name, getOtherEffects(effectId)) !== null) {
+        throw new AppError('INVALID_ARGUMENT', `Effect name "${name}" is empty, too long or in use`);
+      }
+      return { ...getEffectParameters(parameters), name: name.trim(), updatedAt: Date.now() };
+    }
+
+    return {
+      effects: [...storedEffects.filter((effect) => !effect.isTemplate), ...TEMPLATES],
+
+      createEffect: (name, parameters) =>
+        runExclusive(async () => {
+          const id = createId();
+          const changes = createChanges(id, name, parameters);
+          const effect = { ...changes, id, isTemplate: false, createdAt: changes.updatedAt };
+          await repository.insertEffects(database, [effect]);
+          const customEffects = get().effects.filter(({ isTemplate }) => !isTemplate);
+          set({ effects: [...customEffects, effect, ...TEMPLATES] });
+          return effect;
+        }),
+
+      updateEffect: (effectId, name, parameters) =>
+        runExclusive(async () => {
+          const changes = createChanges(effectId, name, parameters);
+          const effect = { ...getCustomEffect(effectId), ...changes };
+          await repository.updateEffect(database, effectId, changes);
+          set({ effects: get().effects.map((other) => (other.id === effectId ? effect : other)) });
+          return effect;
+        }),
+
+      deleteEffect: (effectId) =>
+        runExclusive(async () => {
+          await repository.deleteEffect(database, getCustomEffect(effectId).id);
+          set({ effects: getOtherEffects(effectId) });
+        }),
+    };
+  });
 }
