@@ -27,7 +27,7 @@ export const NO_EFFECT_NAME = 'None';
 export const SKIP_NAME = 'Skip';
 export const MAX_EFFECT_NAME_LENGTH = 40;
 /** In semitones; the templates store their pitch rounded. */
-const TAPE_PITCH_TOLERANCE = 0.01;
+const PITCH_TOLERANCE = 0.01;
 
 /** The parameters of "None". */
 export const NEUTRAL_EFFECT: EffectParameters = {
@@ -57,7 +57,11 @@ export function getEffectParameters(effect: EffectParameters | null | undefined)
 }
 
 export function areEffectParametersEqual(first: EffectParameters, second: EffectParameters) {
-  return JSON.stringify(getEffectParameters(first)) === JSON.stringify(getEffectParameters(second));
+  const otherKeys = ['speed', 'reverbMix', 'reverbRoom', 'lowpassHz', 'radio', 'rotationHz'] as const;
+  return (
+    Math.abs(first.pitchSemitones - second.pitchSemitones) < PITCH_TOLERANCE &&
+    otherKeys.every((key) => first[key] === second[key])
+  );
 }
 
 /** Returns the pitch shift of a tape that runs at `speed`. */
@@ -67,7 +71,7 @@ export function getTapePitch(speed: number): number {
 
 /** False at speed 1, where a pitch of 0 says nothing about the user's intent. */
 export function hasTapePitch({ speed, pitchSemitones }: EffectParameters): boolean {
-  return speed !== 1 && Math.abs(pitchSemitones - getTapePitch(speed)) < TAPE_PITCH_TOLERANCE;
+  return speed !== 1 && Math.abs(pitchSemitones - getTapePitch(speed)) < PITCH_TOLERANCE;
 }
 
 function getNameKey(name: string): string {

@@ -1,3 +1,5 @@
+import { formatDuration } from './format';
+
 interface TimedSpan {
   startMs: number;
   endMs: number;
@@ -18,4 +20,10 @@ export function getPlayLengthMs(
     segmentsLengthMs += segment.isSkip ? 0 : spanMs / segment.effect.speed;
   }
   return segmentsLengthMs + Math.max(uncoveredMs, 0) / settings.effect.speed;
+}
+
+/** Formats as "3:42 · plays as 3:09". */
+export function describePlayLength(durationMs: number, playLengthMs: number): string {
+  const result = playLengthMs === 0 ? 'all skipped' : `plays as ${formatDuration(playLengthMs)}`;
+  return `${formatDuration(durationMs)} · ${result}`;
 }

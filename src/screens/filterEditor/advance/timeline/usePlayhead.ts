@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { useStores } from '@/hooks/useStores';
+
+import type { ViewportControls } from './useViewport';
+import { isTimeVisible, placeViewport } from './viewport';
+
+/** Bridges the engine's position events, which come every 50 ms. */
+const GLIDE_TIMING = { duration: 60, easing: Easing.linear };
+/** A larger change is a seek or a skip, which the playhead jumps over. */
+const MAX_GLIDE_DISTANCE_MS = 300;
+/** Where the playhead is after the viewport has turned the page. */
+const FOLLOW_FRACTION = 0.1;
+
+interface PlayheadOptions {
+  durationMs: number;
+  viewport: ViewportControls;
+  /** Whether the player's position belongs to this track. */
+  isCurrent: boolean;
+  /** Whether the viewport follows a playhead that runs out of it. */
+  shouldFollow: boolean;
+}
+
+/** Returns the playback position as a shared value, which updates without a render. */
+export function usePlayhead({ durationMs, viewport, isCurrent, shouldFollow }: PlayheadOptions) {
+  const { position } = useStores().player;
+  const playheadMs = useSharedValue(0);
+
+  useEffect(() => {
+    if (!isCurrent) {
+      return undefined;
+    }
+    playheadMs.set(position.getState().positionMs);
+    return position.subscribe(({ positionMs }, { positionMs: previousMs }) => {
+      const isJump = Math.abs(positionMs - previousMs) > MAX_GLIDE_DISTANCE_MS;
+      playheadMs.set(isJump ? positionMs : withTiming(positionMs, GLIDE_TIMING));
+      const view = shouldFollow ? viewport.current.get() : null;
+      if (view && isTimeVisible(previousMs, view) && !isTimeVisible(positionMs, view)) {
+        viewport.animateTo(placeViewport(positionMs, FOLLOW_FRACTION, view.lengthMs, durationMs));
+      }
+    });
+  }, [position, playheadMs, viewport, durationMs, isCurrent, shouldFollow]);
+
+  return playheadMs;
+}

@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+
+import type { Span } from '@/domain/segment';
+import { ENTER_DURATION_MS } from '@/theme/tokens';
+
+import { fitViewport, isTimeVisible, placeViewport, type Viewport } from './viewport';
+
+export type ViewportControls = ReturnType<typeof useViewport>;
+
+/** Holds the viewport on the UI thread, and animates it for the controls around the waveform. */
+export function useViewport(durationMs: number) {
+  const current = useSharedValue<Viewport>({ startMs: 0, lengthMs: durationMs });
+  /** The edge that was adjusted last, which the zoom buttons close in on. */
+  const focusMs = useSharedValue<number | null>(null);
+
+  return useMemo(() => {
+    function animateTo(viewport: Viewport) {
+      current.set(withTiming(viewport, { duration: ENTER_DURATION_MS }));
+    }
+
+    return {
+      current,
+      focusMs,
+      animateTo,
+
+      revealSpan(span: Span) {
+        focusMs.set(span.startMs);
+        animateTo(fitViewport(current.get(), span, durationMs));
+      },
+
+      revealTime(timeMs: number) {
+        focusMs.set(timeMs);
+        if (!isTimeVisible(timeMs, current.get())) {
+          animateTo(placeViewport(timeMs, 0.5, current.get().lengthMs, durationMs));
+        }
+      },
+
+      /** Centres on `timeMs` when it is in view, and otherwise keeps the centre. */
+      zoomBy(factor: number, timeMs: number | null) {
+        const viewport = current.get();
+        const isInView = timeMs !== null && isTimeVisible(timeMs, viewport);
+        const centerMs = isInView ? timeMs : viewport.startMs + viewport.lengthMs / 2;
+        animateTo(placeViewport(centerMs, 0.5, viewport.lengthMs / factor, durationMs));
+      },
+    };
+  }, [current, focusMs, durationMs]);
+}

@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+
+import { useStores } from '@/hooks/useStores';
+import { useToasts } from '@/hooks/useToasts';
+
+export type TrackTransport = ReturnType<typeof useTrackTransport>;
+
+/** Controls the "Apply to" track, and loads it again when playback has moved on to another. */
+export function useTrackTransport(trackId: string) {
+  const { player, playerActions } = useStores();
+  const { showError } = useToasts();
+  const isCurrent = useStore(player.playback, ({ queue }) => queue.currentId === trackId);
+  const isPlaying = useStore(player.playback, (state) => state.isPlaying) && isCurrent;
+
+  async function cueAt(positionMs: number) {
+    await playerActions.cueTrack(trackId);
+    player.seekTo(positionMs);
+  }
+
+  return {
+    isCurrent,
+    isPlaying,
+    getPositionMs: () => (isCurrent ? Math.round(player.position.getState().positionMs) : 0),
+    seekTo: (positionMs: number) => cueAt(positionMs).catch(showError),
+    playFrom: (positionMs: number) => cueAt(positionMs).then(player.startPlayback).catch(showError),
+    togglePlayback: () =>
+      playerActions.cueTrack(trackId).then(playerActions.togglePlayback).catch(showError),
+  };
+}
