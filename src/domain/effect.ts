@@ -57,7 +57,14 @@ export function getEffectParameters(effect: EffectParameters | null | undefined)
 }
 
 export function areEffectParametersEqual(first: EffectParameters, second: EffectParameters) {
-  const otherKeys = ['speed', 'reverbMix', 'reverbRoom', 'lowpassHz', 'radio', 'rotationHz'] as const;
+  const otherKeys = [
+    'speed',
+    'reverbMix',
+    'reverbRoom',
+    'lowpassHz',
+    'radio',
+    'rotationHz',
+  ] as const;
   return (
     Math.abs(first.pitchSemitones - second.pitchSemitones) < PITCH_TOLERANCE &&
     otherKeys.every((key) => first[key] === second[key])

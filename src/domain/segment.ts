@@ -115,7 +115,11 @@ export function findSpanAt<Item extends Span>(spans: Item[], timeMs: number): It
  * Proposes a new segment in the first gap that reaches past `positionMs`, or else in the last gap.
  * Returns null when no gap can hold a segment. `segments` are in time order.
  */
-export function findFreeSpan(segments: Span[], durationMs: number, positionMs: number): Span | null {
+export function findFreeSpan(
+  segments: Span[],
+  durationMs: number,
+  positionMs: number,
+): Span | null {
   const gaps = [0, ...segments.map(({ endMs }) => endMs)]
     .map((startMs, index) => ({ startMs, endMs: segments[index]?.startMs ?? durationMs }))
     .filter(({ startMs, endMs }) => endMs - startMs >= MIN_SEGMENT_LENGTH_MS);

@@ -66,7 +66,10 @@ export async function loadEffectStore({ database }: StoreContext): Promise<Effec
     /** Returns the validated columns that a save writes. */
     function createChanges(effectId: string, name: string, parameters: EffectParameters) {
       if (getEffectNameError(name, getOtherEffects(effectId)) !== null) {
-        throw new AppError('INVALID_ARGUMENT', `Effect name "${name}" is empty, too long or in use`);
+        throw new AppError(
+          'INVALID_ARGUMENT',
+          `Effect name "${name}" is empty, too long or in use`,
+        );
       }
       return { ...getEffectParameters(parameters), name: name.trim(), updatedAt: Date.now() };
     }

@@ -27,8 +27,6 @@ import { useDraftSettings } from './useDraftSettings';
 import type { SegmentEditor } from './useSegmentDraft';
 import { useTrackTransport } from './useTrackTransport';
 
-
-
 interface ArrangementProps {
   track: Track;
   editor: SegmentEditor;

@@ -25,7 +25,14 @@ const STEP_OPTIONS = [10, 100, 1000].map((value) => ({ value, label: formatLengt
 const EDGE_LABELS = { startMs: 'Start', endMs: 'End' } as const;
 
 /** Calls `onStep` once per press, and repeatedly while it is held. */
-function StepButton({ onStep, ...buttonProps }: { icon: LucideIcon; label: string; onStep(): void }) {
+function StepButton({
+  onStep,
+  ...buttonProps
+}: {
+  icon: LucideIcon;
+  label: string;
+  onStep(): void;
+}) {
   const [isHeld, setIsHeld] = useState(false);
   const repeatStep = useEffectEvent(onStep);
 
@@ -119,7 +126,7 @@ export function TimeControls({
           Step
         </AppText>
         <View style={styles.steps}>
-          <SegmentedControl
+          <SegmentedControl<number>
             label="Step"
             options={STEP_OPTIONS}
             selectedValue={stepMs}

@@ -17,7 +17,15 @@ interface RulerProps {
   scale: Readonly<SharedValue<TimeScale>>;
 }
 
-function Tick({ timeMs, text, scale }: { timeMs: number; text: string; scale: RulerProps['scale'] }) {
+function Tick({
+  timeMs,
+  text,
+  scale,
+}: {
+  timeMs: number;
+  text: string;
+  scale: RulerProps['scale'];
+}) {
   const styles = useStyles();
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: convertTimeToX(timeMs, scale.get()) }],
@@ -35,11 +43,17 @@ function Tick({ timeMs, text, scale }: { timeMs: number; text: string; scale: Ru
 /** React chooses the ticks, with one to spare on each side; the UI thread positions them. */
 export const Ruler = memo(function Ruler({ width, durationMs, scale }: RulerProps) {
   const styles = useStyles();
-  const [stepMs = 0, firstIndex = 0] = useMirroredValue(() => {
-    'worklet';
-    const tickStepMs = getTickStepMs(scale.get());
-    return [tickStepMs, Math.max(0, Math.floor(scale.get().originMs / tickStepMs))];
-  }, []);
+  const { stepMs, firstIndex } = useMirroredValue(
+    () => {
+      'worklet';
+      const tickStepMs = getTickStepMs(scale.get());
+      return {
+        stepMs: tickStepMs,
+        firstIndex: Math.max(0, Math.floor(scale.get().originMs / tickStepMs)),
+      };
+    },
+    { stepMs: 0, firstIndex: 0 },
+  );
   const tickCount = stepMs === 0 ? 0 : Math.ceil(width / MIN_TICK_SPACING) + 2;
   const timesMs = Array.from({ length: tickCount }, (_, index) => (firstIndex + index) * stepMs);
 

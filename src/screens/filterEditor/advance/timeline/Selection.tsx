@@ -24,12 +24,20 @@ interface SelectionProps {
   onAdjust(edge: SpanEdge, direction: number): void;
 }
 
-function Handle({ edge, selection, span, scale, color, onAdjust }: SelectionProps & { edge: SpanEdge }) {
+function Handle({
+  edge,
+  selection,
+  span,
+  scale,
+  color,
+  onAdjust,
+}: SelectionProps & { edge: SpanEdge }) {
   const styles = useStyles();
   const positionStyle = useAnimatedStyle(() => {
     const timeMs = selection.get()?.[edge];
     const x = convertTimeToX(timeMs ?? 0, scale.get());
-    const isVisible = timeMs !== undefined && x > -HANDLE_WIDTH && x < scale.get().width + HANDLE_WIDTH;
+    const isVisible =
+      timeMs !== undefined && x > -HANDLE_WIDTH && x < scale.get().width + HANDLE_WIDTH;
     return { opacity: isVisible ? 1 : 0, transform: [{ translateX: isVisible ? x : 0 }] };
   });
   const accessibilityProps = span && {
