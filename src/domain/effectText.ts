@@ -33,7 +33,7 @@ export function describeEffect(effect: EffectParameters): string {
     pitchSemitones !== 0 && !isTape && formatPitch(pitchSemitones),
     rotationHz > 0 && '8D rotation',
     reverbMix > 0 && `Reverb ${reverbMix}`,
-    lowpassHz !== null && `Low-pass ${formatCutoff(lowpassHz)}`,
+    lowpassHz !== null && 'Low-pass',
     radio && 'Radio filter',
   );
   return description || 'Original sound';

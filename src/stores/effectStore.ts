@@ -11,6 +11,8 @@ import {
 } from '@/domain/effect';
 import { AppError } from '@/domain/errors';
 import { createId } from '@/domain/id';
+import type { Segment } from '@/domain/segment';
+import type { PlaybackSegment } from '@/services/audioEngine/audioEngine';
 
 import type { StoreContext } from './storeContext';
 
@@ -36,6 +38,16 @@ export type EffectStore = StoreApi<EffectState>;
 
 export function findEffect({ effects }: EffectState, effectId: string | null | undefined) {
   return effects.find((effect) => effect.id === effectId) ?? null;
+}
+
+/** Replaces each segment's effect id with the parameters that the engine takes. */
+export function resolveSegments(state: EffectState, segments: Segment[]): PlaybackSegment[] {
+  return segments.map(({ startMs, endMs, isSkip, effectId }) => ({
+    startMs,
+    endMs,
+    isSkip,
+    effect: getEffectParameters(findEffect(state, effectId)),
+  }));
 }
 
 export async function loadEffectStore({ database }: StoreContext): Promise<EffectStore> {

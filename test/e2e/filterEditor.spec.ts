@@ -232,3 +232,18 @@ test('with one thumb, the buttons zoom in and a held drag marks a segment', asyn
     .poll(async () => (await readEdgesMs(editor)).map((timeMs) => Math.round(timeMs / 5000) * 5))
     .toEqual([75, 105]);
 });
+
+test('dragging a handle against the side scrolls the zoomed waveform', async ({ app, page }) => {
+  const editor = await openTone(app);
+  await editor.getButton('Add segment').click();
+  await editor.getButton('Zoom in').click();
+  await expect(page.getByText('0:45', { exact: true })).toBeVisible();
+  const side = await editor.getPoint(1.03);
+  const endHandle = await editor.getPoint(15 / 60);
+
+  await page.mouse.move(endHandle.x, endHandle.y);
+  await page.mouse.down();
+  await page.mouse.move(side.x, side.y, { steps: 4 });
+
+  await expect(page.getByText('0:00.0 – 3:00.0 · 3:00')).toBeVisible();
+});

@@ -58,6 +58,9 @@ export function FilterEditorScreen({ navigation }: ScreenProps<'FilterEditor'>) 
     if (newTab === 'advance' && currentTrack && !segmentDraft.draft) {
       setArrangedTrackId(currentTrack.id);
     }
+    if (newTab !== 'simple' && !effectDraft.hasChanges) {
+      effectDraft.mirrorTrack();
+    }
     setTab(newTab);
   }
 

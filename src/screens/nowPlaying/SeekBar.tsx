@@ -10,7 +10,7 @@ import { findSpanAt, getSegmentName, type Segment } from '@/domain/segment';
 import type { Track } from '@/domain/track';
 import { useSegments } from '@/hooks/useSegments';
 import { useStores } from '@/hooks/useStores';
-import { getActionColor, getWashColor } from '@/theme/effectColors';
+import { getActionColor } from '@/theme/effectColors';
 import { useTheme } from '@/theme/theme';
 import { RADII } from '@/theme/tokens';
 
@@ -26,11 +26,7 @@ function SegmentBadge({ segment }: { segment: Segment }) {
   const color = getActionColor(segment, theme);
   const endText = `until ${formatDuration(segment.endMs)}`;
   return (
-    <View
-      accessible
-      aria-label={`Segment: ${name} ${endText}`}
-      style={[styles.badge, { backgroundColor: getWashColor(color) }]}
-    >
+    <View accessible aria-label={`Segment: ${name} ${endText}`} style={styles.badge}>
       <View style={[styles.badgeDot, { backgroundColor: color }]} />
       <AppText size={12} weight={600} numberOfLines={1} style={styles.badgeName}>
         {name}
@@ -109,11 +105,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    marginVertical: -2,
-    paddingVertical: 2,
-    paddingHorizontal: 8,
-    borderRadius: RADII.pill,
   },
-  badgeDot: { width: 6, height: 6, marginRight: 2, borderRadius: RADII.pill },
+  badgeDot: { width: 8, height: 8, marginRight: 2, borderRadius: RADII.pill },
   badgeName: { flexShrink: 1 },
 });

@@ -105,7 +105,8 @@ describe('AdvanceTab', () => {
   it('moves a handle with the accessibility action', async () => {
     await renderSkipDraft();
     const handle = screen.getByRole('adjustable', { name: 'Start handle' });
-    fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+    const event = { nativeEvent: { actionName: 'decrement' } };
+    await runAndFlush(() => fireEvent(handle, 'accessibilityAction', event));
     expect(screen.getByRole('button', { name: 'Start time, 0:09.00' })).toBeOnTheScreen();
   });
 

@@ -18,6 +18,7 @@ import { useToasts } from '@/hooks/useToasts';
 import { PAGE_PADDING } from '@/theme/tokens';
 
 import { usePreview } from '../usePreview';
+import { createEdgeActions } from './createEdgeActions';
 import { DraftDock } from './DraftDock';
 import { NoSegments, SegmentRow } from './SegmentRow';
 import { TimeControls } from './TimeControls';
@@ -39,9 +40,10 @@ export function Arrangement({ track, editor, onChangeTrack }: ArrangementProps) 
   const { draft, otherSegments, editSegment } = editor;
   const { saveSegment, deleteSegment } = useStores().segments.getState();
   const { showToast, showError } = useToasts();
-  const transport = useTrackTransport(track.id);
+  const transport = useTrackTransport(track);
   const viewport = useViewport(durationMs);
-  const { revealSpan } = viewport;
+  const { revealSpan, restoreViewport } = viewport;
+  const edgeActions = createEdgeActions(editor, viewport, durationMs);
   const listRef = useRef<FlashListRef<Segment>>(null);
   const timelineOffset = useRef(0);
   const miniPlayerSpace = useSafeAreaInsets().bottom + useMiniPlayerSpace();
@@ -49,15 +51,17 @@ export function Arrangement({ track, editor, onChangeTrack }: ArrangementProps) 
   const isEditing = draft !== null;
   usePreview(isEditing ? settings : null, track.id);
 
-  // On a small screen, this makes room for the time controls under the waveform.
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => {
-      if (isEditing) {
-        listRef.current?.scrollToOffset({ offset: timelineOffset.current, animated: true });
-      }
-    });
+    if (!isEditing) {
+      restoreViewport();
+      return undefined;
+    }
+    // On a small screen, this makes room for the time controls under the waveform.
+    const frameId = requestAnimationFrame(() =>
+      listRef.current?.scrollToOffset({ offset: timelineOffset.current, animated: true }),
+    );
     return () => cancelAnimationFrame(frameId);
-  }, [isEditing]);
+  }, [isEditing, restoreViewport]);
 
   function addSegment() {
     const span = findFreeSpan(otherSegments, durationMs, transport.getPositionMs());
@@ -101,16 +105,16 @@ export function Arrangement({ track, editor, onChangeTrack }: ArrangementProps) 
         />
       </Section>
       <View onLayout={({ nativeEvent }) => (timelineOffset.current = nativeEvent.layout.y)}>
-        <Timeline track={track} editor={editor} transport={transport} viewport={viewport} />
-      </View>
-      {draft ? (
-        <TimeControls
-          span={draft.span}
-          durationMs={durationMs}
+        <Timeline
+          track={track}
+          editor={editor}
           transport={transport}
           viewport={viewport}
-          onChange={editor.setSpan}
+          onStepEdge={edgeActions.onStepEdge}
         />
+      </View>
+      {draft ? (
+        <TimeControls span={draft.span} transport={transport} {...edgeActions} />
       ) : (
         <Section
           label="Segments"

@@ -1,6 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
+import X from 'lucide-react-native/icons/x';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -80,7 +79,6 @@ export function DraftDock({ draft, editor, durationMs, transport }: DraftDockPro
   const { showToast, showError } = useToasts();
   const [isSaving, setIsSaving] = useState(false);
   const { error, validSegment, closeDraft } = editor;
-  const { isPlaying } = transport;
 
   async function saveSegment(segment: Segment) {
     setIsSaving(true);
@@ -107,20 +105,14 @@ export function DraftDock({ draft, editor, durationMs, transport }: DraftDockPro
       </View>
       <ActionChips action={draft.action} onSelect={editor.setAction} />
       <View style={[styles.padded, styles.buttons]}>
-        <Button label="Cancel" variant="neutral" onPress={closeDraft} style={styles.button} />
-        <IconButton
+        <IconButton icon={X} label="Cancel" variant="outlined" onPress={closeDraft} />
+        <Button
+          label="From just before"
+          aria-label="Play from just before"
           icon={History}
-          label="Play from just before"
-          variant="outlined"
-          color="accentText"
+          size="small"
           onPress={() => transport.playFrom(clamp(draft.span.startMs - PRE_ROLL_MS, 0, durationMs))}
-        />
-        <IconButton
-          icon={isPlaying ? Pause : Play}
-          label={isPlaying ? 'Pause' : 'Play'}
-          variant="outlined"
-          isFilled
-          onPress={transport.togglePlayback}
+          style={styles.button}
         />
         <Button
           label="Save"
@@ -150,5 +142,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   padded: { paddingHorizontal: PAGE_PADDING },
   buttons: { flexDirection: 'row', gap: 8, marginTop: 2 },
-  button: { flex: 1, paddingHorizontal: 8 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
 }));

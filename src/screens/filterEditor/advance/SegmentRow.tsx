@@ -91,7 +91,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
+  // The margin keeps every row at one height, which spares the list a seam between rows.
   lastRow: {
+    marginBottom: -1,
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,

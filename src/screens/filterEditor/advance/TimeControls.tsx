@@ -10,14 +10,12 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Tappable } from '@/components/ui/Tappable';
-import { clamp } from '@/domain/math';
-import { setSpanEdge, type Span, type SpanEdge } from '@/domain/segment';
+import type { Span, SpanEdge } from '@/domain/segment';
 import { formatLength, formatTimecode } from '@/domain/timecode';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII } from '@/theme/tokens';
 
 import { TimeDialog } from './TimeDialog';
-import type { ViewportControls } from './timeline/useViewport';
 import type { TrackTransport } from './useTrackTransport';
 
 const REPEAT_INTERVAL_MS = 80;
@@ -54,35 +52,16 @@ function StepButton({
 
 interface TimeControlsProps {
   span: Span;
-  durationMs: number;
   transport: TrackTransport;
-  viewport: ViewportControls;
-  onChange(span: Span): void;
+  onStepEdge(edge: SpanEdge, offsetMs: number): void;
+  onSetEdge(edge: SpanEdge, timeMs: number): void;
 }
 
 /** Sets either edge exactly: by steps, by typing, or to the playhead. */
-export function TimeControls({
-  span,
-  durationMs,
-  transport,
-  viewport,
-  onChange,
-}: TimeControlsProps) {
+export function TimeControls({ span, transport, onStepEdge, onSetEdge }: TimeControlsProps) {
   const styles = useStyles();
   const [stepMs, setStepMs] = useState(100);
   const [typedEdge, setTypedEdge] = useState<SpanEdge | null>(null);
-
-  function stepEdge(edge: SpanEdge, direction: number) {
-    const timeMs = clamp(span[edge] + direction * stepMs, 0, durationMs);
-    onChange({ ...span, [edge]: timeMs });
-    viewport.revealTime(timeMs);
-  }
-
-  function setEdge(edge: SpanEdge, timeMs: number) {
-    const newSpan = setSpanEdge(span, edge, timeMs, durationMs);
-    onChange(newSpan);
-    viewport.revealSpan(newSpan);
-  }
 
   function renderRow(edge: SpanEdge) {
     const label = EDGE_LABELS[edge];
@@ -93,7 +72,11 @@ export function TimeControls({
           {label}
         </AppText>
         <View style={styles.stepper}>
-          <StepButton icon={Minus} label={`${label} earlier`} onStep={() => stepEdge(edge, -1)} />
+          <StepButton
+            icon={Minus}
+            label={`${label} earlier`}
+            onStep={() => onStepEdge(edge, -stepMs)}
+          />
           <Tappable
             aria-label={`${label} time, ${timeText}`}
             accessibilityHint="Type an exact time"
@@ -104,14 +87,18 @@ export function TimeControls({
               {timeText}
             </AppText>
           </Tappable>
-          <StepButton icon={Plus} label={`${label} later`} onStep={() => stepEdge(edge, 1)} />
+          <StepButton
+            icon={Plus}
+            label={`${label} later`}
+            onStep={() => onStepEdge(edge, stepMs)}
+          />
         </View>
         <IconButton
           icon={ArrowDownToDot}
           label={`${label} at the playhead`}
           color="secondaryText"
           disabled={!transport.isCurrent}
-          onPress={() => setEdge(edge, Math.min(transport.getPositionMs(), durationMs))}
+          onPress={() => onSetEdge(edge, transport.getPositionMs())}
         />
       </View>
     );
@@ -138,7 +125,7 @@ export function TimeControls({
         <TimeDialog
           title={`${EDGE_LABELS[typedEdge]} time`}
           timeMs={span[typedEdge]}
-          onSubmit={(timeMs) => setEdge(typedEdge, timeMs)}
+          onSubmit={(timeMs) => onSetEdge(typedEdge, timeMs)}
           onClosed={() => setTypedEdge(null)}
         />
       )}

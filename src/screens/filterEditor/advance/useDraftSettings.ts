@@ -5,7 +5,7 @@ import { getEffectParameters } from '@/domain/effect';
 import { sortSpans } from '@/domain/segment';
 import type { Track } from '@/domain/track';
 import { useStores } from '@/hooks/useStores';
-import { findEffect } from '@/stores/effectStore';
+import { findEffect, resolveSegments } from '@/stores/effectStore';
 
 import type { SegmentEditor } from './useSegmentDraft';
 
@@ -13,17 +13,10 @@ import type { SegmentEditor } from './useSegmentDraft';
 export function useDraftSettings(track: Track, { otherSegments, validSegment }: SegmentEditor) {
   const effectState = useStore(useStores().effects);
   return useMemo(() => {
-    const resolveEffect = (effectId: string | null) =>
-      getEffectParameters(findEffect(effectState, effectId));
     const segments = validSegment ? sortSpans([...otherSegments, validSegment]) : otherSegments;
     return {
-      effect: resolveEffect(track.activeEffectId),
-      segments: segments.map(({ startMs, endMs, isSkip, effectId }) => ({
-        startMs,
-        endMs,
-        isSkip,
-        effect: resolveEffect(effectId),
-      })),
+      effect: getEffectParameters(findEffect(effectState, track.activeEffectId)),
+      segments: resolveSegments(effectState, segments),
     };
   }, [effectState, track.activeEffectId, otherSegments, validSegment]);
 }

@@ -1,12 +1,13 @@
 import { useStore } from 'zustand';
 
+import type { Track } from '@/domain/track';
 import { useStores } from '@/hooks/useStores';
 import { useToasts } from '@/hooks/useToasts';
 
 export type TrackTransport = ReturnType<typeof useTrackTransport>;
 
 /** Controls the "Apply to" track, and loads it again when playback has moved on to another. */
-export function useTrackTransport(trackId: string) {
+export function useTrackTransport({ id: trackId, durationMs }: Track) {
   const { player, playerActions } = useStores();
   const { showError } = useToasts();
   const isCurrent = useStore(player.playback, ({ queue }) => queue.currentId === trackId);
@@ -20,7 +21,8 @@ export function useTrackTransport(trackId: string) {
   return {
     isCurrent,
     isPlaying,
-    getPositionMs: () => (isCurrent ? Math.round(player.position.getState().positionMs) : 0),
+    getPositionMs: () =>
+      isCurrent ? Math.min(Math.round(player.position.getState().positionMs), durationMs) : 0,
     seekTo: (positionMs: number) => cueAt(positionMs).catch(showError),
     playFrom: (positionMs: number) => cueAt(positionMs).then(player.startPlayback).catch(showError),
     togglePlayback: () =>

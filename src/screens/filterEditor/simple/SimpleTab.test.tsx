@@ -121,7 +121,7 @@ describe('SimpleTab', () => {
   it('overwrites the custom effect that it started from', async () => {
     await renderWithChange((await addEffect(app)).id);
     await pressControl('Save effect');
-    await pressControl('Save');
+    await submitText('Name', 'Bright');
     expect(getCustomEffects(app)).toMatchObject([{ name: 'Bright', reverbMix: 77 }]);
   });
 

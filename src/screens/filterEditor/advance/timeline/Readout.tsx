@@ -28,10 +28,18 @@ interface ReadoutProps {
   isLoading: boolean;
   viewport: ViewportControls;
   selection: SharedValue<Span | null>;
+  selectionColor: string;
 }
 
 /** The playhead's time, beside the times under the finger or else a hint. */
-export function Readout({ durationMs, isCurrent, isLoading, viewport, selection }: ReadoutProps) {
+export function Readout({
+  durationMs,
+  isCurrent,
+  isLoading,
+  viewport,
+  selection,
+  selectionColor,
+}: ReadoutProps) {
   const { current } = viewport;
   const { span, isZoomed } = useMirroredValue(
     () => {
@@ -50,12 +58,12 @@ export function Readout({ durationMs, isCurrent, isLoading, viewport, selection 
       <AppText
         size={12}
         weight={hasSpan ? 600 : 400}
-        color={hasSpan ? 'accentText' : 'secondaryText'}
+        color="secondaryText"
         align="right"
         isTabular={hasSpan}
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.detail}
+        style={[styles.detail, hasSpan && { color: selectionColor }]}
       >
         {hasSpan ? describeSpan(span) : hint}
       </AppText>

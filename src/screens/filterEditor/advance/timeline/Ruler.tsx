@@ -1,15 +1,27 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
+import { clamp } from '@/domain/math';
 import { formatTimecode } from '@/domain/timecode';
 import { createThemedStyles } from '@/theme/theme';
 
 import { useMirroredValue } from './useMirroredValue';
-import { convertTimeToX, getTickStepMs, MIN_TICK_SPACING, type TimeScale } from './viewport';
+import {
+  convertTimeToX,
+  EDGE_PADDING,
+  getTickStepMs,
+  MIN_TICK_SPACING,
+  type TimeScale,
+} from './viewport';
 
-const LABEL_WIDTH = 96;
+const TICK_WIDTH = 96;
+const LABEL_MARGIN = 6;
 
 interface RulerProps {
   width: number;
@@ -27,15 +39,29 @@ function Tick({
   scale: RulerProps['scale'];
 }) {
   const styles = useStyles();
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: convertTimeToX(timeMs, scale.get()) }],
-  }));
+  const labelWidth = useSharedValue(0);
+  const tickStyle = useAnimatedStyle(() => {
+    const x = convertTimeToX(timeMs, scale.get());
+    const edgeDistance = Math.min(x, scale.get().width - x);
+    return { opacity: clamp(edgeDistance / EDGE_PADDING, 0, 1), transform: [{ translateX: x }] };
+  });
+  // A label near either edge shifts inwards, so that it is never cut off.
+  const labelStyle = useAnimatedStyle(() => {
+    const x = convertTimeToX(timeMs, scale.get());
+    const inset = labelWidth.get() / 2 + LABEL_MARGIN;
+    return { transform: [{ translateX: clamp(x, inset, scale.get().width - inset) - x }] };
+  });
   return (
-    <Animated.View style={[styles.tick, positionStyle]}>
+    <Animated.View style={[styles.tick, tickStyle]}>
       <View style={styles.mark} />
-      <AppText size={11} color="secondaryText" isTabular maxFontSizeMultiplier={1.2}>
-        {text}
-      </AppText>
+      <Animated.View
+        onLayout={({ nativeEvent }) => labelWidth.set(nativeEvent.layout.width)}
+        style={labelStyle}
+      >
+        <AppText size={11} color="secondaryText" isTabular maxFontSizeMultiplier={1.2}>
+          {text}
+        </AppText>
+      </Animated.View>
     </Animated.View>
   );
 }
@@ -75,6 +101,6 @@ export const Ruler = memo(function Ruler({ width, durationMs, scale }: RulerProp
 
 const useStyles = createThemedStyles((colors) => ({
   ruler: { height: 24, marginTop: 4 },
-  tick: { position: 'absolute', left: -LABEL_WIDTH / 2, width: LABEL_WIDTH, alignItems: 'center' },
+  tick: { position: 'absolute', left: -TICK_WIDTH / 2, width: TICK_WIDTH, alignItems: 'center' },
   mark: { width: 1, height: 4, marginBottom: 1, backgroundColor: colors.secondaryText },
 }));

@@ -12,6 +12,7 @@ import { convertTimeToX, WAVEFORM_HEIGHT, type TimeScale } from './viewport';
 const HANDLE_WIDTH = 14;
 const HANDLE_HEIGHT = 40;
 const HANDLE_LABELS = { startMs: 'Start handle', endMs: 'End handle' };
+const ACCESSIBILITY_STEP_MS = 1000;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SelectionProps {
@@ -20,8 +21,7 @@ interface SelectionProps {
   span: Span | null;
   scale: Readonly<SharedValue<TimeScale>>;
   color: string;
-  /** `direction` is 1 or -1. */
-  onAdjust(edge: SpanEdge, direction: number): void;
+  onStepEdge(edge: SpanEdge, offsetMs: number): void;
 }
 
 function Handle({
@@ -30,7 +30,7 @@ function Handle({
   span,
   scale,
   color,
-  onAdjust,
+  onStepEdge,
 }: SelectionProps & { edge: SpanEdge }) {
   const styles = useStyles();
   const positionStyle = useAnimatedStyle(() => {
@@ -47,7 +47,7 @@ function Handle({
     'aria-valuetext': formatTimecode(span[edge]),
     accessibilityActions: ACCESSIBILITY_ACTIONS,
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
-      onAdjust(edge, nativeEvent.actionName === 'increment' ? 1 : -1),
+      onStepEdge(edge, (nativeEvent.actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP_MS),
   };
 
   return (

@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { getErrorMessage } from '@/domain/errorMessages';
-import { clamp } from '@/domain/math';
 import type { Span, SpanEdge } from '@/domain/segment';
 import type { Track } from '@/domain/track';
 import { getActionColor } from '@/theme/effectColors';
@@ -20,14 +19,13 @@ import { Playhead } from './Playhead';
 import { Readout } from './Readout';
 import { Ruler } from './Ruler';
 import { Selection } from './Selection';
+import { Toolbar } from './Toolbar';
 import { usePlayhead } from './usePlayhead';
 import { useTimelineGestures } from './useTimelineGestures';
 import type { ViewportControls } from './useViewport';
 import { createTimeScale } from './viewport';
 import { WaveformCanvas } from './WaveformCanvas';
-import { ZoomBar } from './ZoomBar';
 
-const ACCESSIBILITY_STEP_MS = 1000;
 /** The width until the first layout. */
 const INITIAL_WIDTH = 320;
 
@@ -36,6 +34,7 @@ interface TimelineProps {
   editor: SegmentEditor;
   transport: TrackTransport;
   viewport: ViewportControls;
+  onStepEdge(edge: SpanEdge, offsetMs: number): void;
 }
 
 function getSelectionColor({ draft, error }: SegmentEditor, theme: Theme): string {
@@ -46,7 +45,7 @@ function getSelectionColor({ draft, error }: SegmentEditor, theme: Theme): strin
 }
 
 /** The waveform with its segments, the draft's selection, the playhead and the zoom controls. */
-export function Timeline({ track, editor, transport, viewport }: TimelineProps) {
+export function Timeline({ track, editor, transport, viewport, onStepEdge }: TimelineProps) {
   const { durationMs } = track;
   const { draft, otherSegments: segments } = editor;
   const { isCurrent, isPlaying } = transport;
@@ -59,7 +58,12 @@ export function Timeline({ track, editor, transport, viewport }: TimelineProps) 
   const scale = useDerivedValue(() => createTimeScale(currentViewport.get(), width));
   const selection = useSharedValue<Span | null>(span);
   useEffect(() => selection.set(span), [selection, span]);
-  const playheadMs = usePlayhead({ durationMs, viewport, isCurrent, shouldFollow: !draft });
+  const playheadMs = usePlayhead({
+    durationMs,
+    viewport,
+    isCurrent,
+    shouldFollow: isPlaying && !draft,
+  });
   const gesture = useTimelineGestures({
     durationMs,
     viewport,
@@ -73,14 +77,6 @@ export function Timeline({ track, editor, transport, viewport }: TimelineProps) 
     onSeek: transport.seekTo,
   });
 
-  function adjustEdge(edge: SpanEdge, direction: number) {
-    if (span) {
-      const timeMs = clamp(span[edge] + direction * ACCESSIBILITY_STEP_MS, 0, durationMs);
-      editor.setSpan({ ...span, [edge]: timeMs });
-      viewport.revealTime(timeMs);
-    }
-  }
-
   return (
     <Card>
       <Readout
@@ -89,6 +85,7 @@ export function Timeline({ track, editor, transport, viewport }: TimelineProps) 
         isLoading={!isComplete && !hasFailed}
         viewport={viewport}
         selection={selection}
+        selectionColor={color}
       />
       <GestureDetector gesture={gesture}>
         <View
@@ -114,13 +111,14 @@ export function Timeline({ track, editor, transport, viewport }: TimelineProps) 
               span={span}
               scale={scale}
               color={color}
-              onAdjust={adjustEdge}
+              onStepEdge={onStepEdge}
             />
             <Ruler width={width} durationMs={durationMs} scale={scale} />
           </View>
         </View>
       </GestureDetector>
-      <ZoomBar
+      <Toolbar
+        transport={transport}
         width={width}
         durationMs={durationMs}
         segments={segments}

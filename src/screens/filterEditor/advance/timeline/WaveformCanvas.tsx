@@ -41,15 +41,22 @@ function SpanLayer({
   const markProps = useAnimatedProps(() => ({
     d: isSkip ? regionsPath.get() : createBarsPath(bars.get(), spans.get()),
   }));
+  // The outline keeps a segment visible when it is narrower than a bar.
+  const outline = { stroke: color, strokeOpacity: 0.35 };
 
   return isSkip ? (
     <>
-      <AnimatedPath animatedProps={groundProps} fill={colors.card} fillOpacity={0.62} />
+      <AnimatedPath
+        animatedProps={groundProps}
+        fill={colors.card}
+        fillOpacity={0.62}
+        {...outline}
+      />
       <AnimatedPath animatedProps={markProps} fill={`url(#${HATCH_ID})`} />
     </>
   ) : (
     <>
-      <AnimatedPath animatedProps={groundProps} fill={getWashColor(color)} />
+      <AnimatedPath animatedProps={groundProps} fill={getWashColor(color)} {...outline} />
       <AnimatedPath animatedProps={markProps} stroke={color} {...BAR_STYLE} />
     </>
   );
@@ -100,7 +107,6 @@ export const WaveformCanvas = memo(function WaveformCanvas({
         </Pattern>
       </Defs>
       <AnimatedPath
-        testID="waveform-bars"
         animatedProps={allBarsProps}
         stroke={secondaryText}
         strokeOpacity={0.5}

@@ -1,4 +1,4 @@
-import { getDraggedSpan, getDragMode } from './drag';
+import { getAutoScrollDistance, getDraggedSpan, getDragMode } from './drag';
 
 const SCALE = { originMs: 0, msPerPoint: 100, width: 300 };
 const SELECTION = { startMs: 10_000, endMs: 20_000 };
@@ -29,10 +29,25 @@ describe('getDragMode', () => {
   });
 });
 
+describe('getAutoScrollDistance', () => {
+  it.each([
+    [150, 200, 0],
+    [150, 292, 4],
+    [150, 8, -4],
+    [290, 285, 0],
+  ])('scrolls a drag from x = %d to %d by %d', (originX, x, expectedDistance) => {
+    expect(getAutoScrollDistance({ originX }, x, SCALE.width)).toBe(expectedDistance);
+  });
+});
+
 describe('getDraggedSpan', () => {
   function dragSpan(mode, originX, x, snapTimesMs = []) {
     const bounds = { scale: SCALE, durationMs: 30_000, snapTimesMs };
-    const span = getDraggedSpan({ mode, originX, originSpan: SELECTION }, x, bounds);
+    const span = getDraggedSpan(
+      { mode, originMs: originX * 100, originSpan: SELECTION },
+      x,
+      bounds,
+    );
     return [span.startMs, span.endMs];
   }
 

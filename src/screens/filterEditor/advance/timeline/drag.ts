@@ -5,6 +5,8 @@ import { convertTimeToX, convertXToTime, type TimeScale } from './viewport';
 
 const HANDLE_REACH = 24;
 const SNAP_DISTANCE = 6;
+const AUTO_SCROLL_ZONE = 28;
+const AUTO_SCROLL_GAIN = 0.2;
 
 export type DragMode = 'scroll' | 'draw' | 'move' | 'startMs' | 'endMs';
 
@@ -12,6 +14,8 @@ export interface SpanDrag {
   mode: DragMode;
   /** Where the finger went down. */
   originX: number;
+  /** The time that was at `originX`; the viewport may have scrolled since. */
+  originMs: number;
   /** The selection when the finger went down. */
   originSpan: Span | null;
 }
@@ -45,6 +49,14 @@ export function getDragMode(
   return canDraw ? 'draw' : 'scroll';
 }
 
+/** Returns the points to scroll per frame for a finger that has moved to `x`, near either side. */
+export function getAutoScrollDistance({ originX }: SpanDrag, x: number, width: number): number {
+  'worklet';
+  const minX = Math.min(AUTO_SCROLL_ZONE, originX);
+  const maxX = Math.max(width - AUTO_SCROLL_ZONE, originX);
+  return (x - clamp(x, minX, maxX)) * AUTO_SCROLL_GAIN;
+}
+
 /** Returns the nearest snap time within reach, or else a time that is round at this zoom level. */
 function snapTime(timeMs: number, { scale, snapTimesMs }: DragBounds): number {
   'worklet';
@@ -63,21 +75,19 @@ function snapTime(timeMs: number, { scale, snapTimesMs }: DragBounds): number {
 /** Returns the selection with the finger at `x`: inside the track, and of a valid length. */
 export function getDraggedSpan(drag: SpanDrag, x: number, bounds: DragBounds): Span {
   'worklet';
-  const { mode, originX, originSpan } = drag;
+  const { mode, originMs, originSpan } = drag;
   const { scale, durationMs } = bounds;
+  const fingerMs = convertXToTime(x, scale);
   const placeStart = (timeMs: number, maxMs: number) =>
     Math.max(0, Math.min(snapTime(timeMs, bounds), maxMs));
   const placeEnd = (timeMs: number, startMs: number) =>
     clamp(snapTime(timeMs, bounds), startMs + MIN_SEGMENT_LENGTH_MS, durationMs);
 
   if (mode === 'draw' || originSpan === null) {
-    const startMs = placeStart(
-      convertXToTime(Math.min(originX, x), scale),
-      durationMs - MIN_SEGMENT_LENGTH_MS,
-    );
-    return { startMs, endMs: placeEnd(convertXToTime(Math.max(originX, x), scale), startMs) };
+    const startMs = placeStart(Math.min(originMs, fingerMs), durationMs - MIN_SEGMENT_LENGTH_MS);
+    return { startMs, endMs: placeEnd(Math.max(originMs, fingerMs), startMs) };
   }
-  const offsetMs = (x - originX) * scale.msPerPoint;
+  const offsetMs = fingerMs - originMs;
   const { startMs, endMs } = originSpan;
   if (mode === 'startMs') {
     return { startMs: placeStart(startMs + offsetMs, endMs - MIN_SEGMENT_LENGTH_MS), endMs };

@@ -59,10 +59,11 @@ export function createRegionsPath(spans: Span[], scale: TimeScale): string {
     if (extent.isVisible) {
       const radius = Math.min(REGION_RADIUS, Math.floor(extent.width / 2));
       const width = (extent.width - 2 * radius).toFixed(1);
-      const height = WAVEFORM_HEIGHT - 2 * radius;
+      // Half a point at the top and at the bottom is left for the outline.
+      const height = WAVEFORM_HEIGHT - 1 - 2 * radius;
       const arc = `a${radius} ${radius} 0 0 1`;
       path +=
-        `M${(extent.left + radius).toFixed(1)} 0h${width}${arc} ${radius} ${radius}v${height}` +
+        `M${(extent.left + radius).toFixed(1)} 0.5h${width}${arc} ${radius} ${radius}v${height}` +
         `${arc} -${radius} ${radius}h-${width}${arc} -${radius} -${radius}v-${height}` +
         `${arc} ${radius} -${radius}z`;
     }

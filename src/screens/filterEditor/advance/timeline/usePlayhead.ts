@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useStores } from '@/hooks/useStores';
+import { ENTER_DURATION_MS } from '@/theme/tokens';
 
 import type { ViewportControls } from './useViewport';
 import { isTimeVisible, placeViewport } from './viewport';
@@ -10,7 +11,7 @@ import { isTimeVisible, placeViewport } from './viewport';
 const GLIDE_TIMING = { duration: 60, easing: Easing.linear };
 /** A larger change is a seek or a skip, which the playhead jumps over. */
 const MAX_GLIDE_DISTANCE_MS = 300;
-/** Where the playhead is after the viewport has turned the page. */
+/** Where the playhead is in a viewport that has just followed it. */
 const FOLLOW_FRACTION = 0.1;
 
 interface PlayheadOptions {
@@ -25,6 +26,7 @@ interface PlayheadOptions {
 /** Returns the playback position as a shared value, which updates without a render. */
 export function usePlayhead({ durationMs, viewport, isCurrent, shouldFollow }: PlayheadOptions) {
   const { position } = useStores().player;
+  const { current: currentViewport } = viewport;
   const playheadMs = useSharedValue(0);
 
   useEffect(() => {
@@ -35,12 +37,20 @@ export function usePlayhead({ durationMs, viewport, isCurrent, shouldFollow }: P
     return position.subscribe(({ positionMs }, { positionMs: previousMs }) => {
       const isJump = Math.abs(positionMs - previousMs) > MAX_GLIDE_DISTANCE_MS;
       playheadMs.set(isJump ? positionMs : withTiming(positionMs, GLIDE_TIMING));
-      const view = shouldFollow ? viewport.current.get() : null;
-      if (view && isTimeVisible(previousMs, view) && !isTimeVisible(positionMs, view)) {
-        viewport.animateTo(placeViewport(positionMs, FOLLOW_FRACTION, view.lengthMs, durationMs));
-      }
     });
-  }, [position, playheadMs, viewport, durationMs, isCurrent, shouldFollow]);
+  }, [position, playheadMs, isCurrent]);
+
+  useAnimatedReaction(
+    () => playheadMs.get(),
+    (timeMs, previousMs) => {
+      const view = currentViewport.get();
+      const hasLeftView = isTimeVisible(previousMs ?? timeMs, view) && !isTimeVisible(timeMs, view);
+      if (shouldFollow && hasLeftView) {
+        const nextView = placeViewport(timeMs, FOLLOW_FRACTION, view.lengthMs, durationMs);
+        currentViewport.set(withTiming(nextView, { duration: ENTER_DURATION_MS }));
+      }
+    },
+  );
 
   return playheadMs;
 }

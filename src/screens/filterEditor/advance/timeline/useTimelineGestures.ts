@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   useCompetingGestures,
   usePanGesture,
@@ -11,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { clamp } from '@/domain/math';
 import type { Span } from '@/domain/segment';
 
-import { getDraggedSpan, getDragMode, type SpanDrag } from './drag';
+import { getAutoScrollDistance, getDraggedSpan, getDragMode, type SpanDrag } from './drag';
 import type { ViewportControls } from './useViewport';
 import {
   convertXToTime,
@@ -51,18 +52,44 @@ export function useTimelineGestures({
   onSeek,
 }: TimelineGestureOptions) {
   const touchDownX = useSharedValue(0);
+  const fingerX = useSharedValue(0);
   const drag = useSharedValue<SpanDrag | null>(null);
   const pinchOrigin = useSharedValue({ timeMs: 0, lengthMs: 0 });
+
+  function scrollBy(distance: number) {
+    'worklet';
+    viewport.set(scrollViewport(viewport.get(), distance * scale.get().msPerPoint, durationMs));
+  }
+
+  function updateSelection(activeDrag: SpanDrag) {
+    'worklet';
+    const snapTimesMs = edgeTimesMs.get().concat(restingPlayheadMs.get() ?? []);
+    const bounds = { scale: scale.get(), durationMs, snapTimesMs };
+    selection.set(getDraggedSpan(activeDrag, fingerX.get(), bounds));
+  }
 
   function updateDrag({ x, changeX }: { x: number; changeX: number }) {
     'worklet';
     const activeDrag = drag.get();
+    fingerX.set(x);
     if (activeDrag?.mode === 'scroll') {
-      viewport.set(scrollViewport(viewport.get(), -changeX * scale.get().msPerPoint, durationMs));
+      scrollBy(-changeX);
     } else if (activeDrag) {
-      const playheadMs = restingPlayheadMs.get();
-      const snapTimesMs = edgeTimesMs.get().concat(playheadMs ?? []);
-      selection.set(getDraggedSpan(activeDrag, x, { scale: scale.get(), durationMs, snapTimesMs }));
+      updateSelection(activeDrag);
+    }
+  }
+
+  /** Runs every frame while a selection is dragged, since a resting finger sends no events. */
+  function runAutoScroll() {
+    'worklet';
+    const activeDrag = drag.get();
+    if (activeDrag && activeDrag.mode !== 'scroll') {
+      const distance = getAutoScrollDistance(activeDrag, fingerX.get(), scale.get().width);
+      if (distance !== 0) {
+        updateSelection(activeDrag);
+        scrollBy(distance);
+      }
+      requestAnimationFrame(runAutoScroll);
     }
   }
 
@@ -72,10 +99,14 @@ export function useTimelineGestures({
     const canDraw = isHeld || viewport.get().lengthMs >= durationMs;
     const originX = touchDownX.get();
     const originSpan = selection.get();
-    drag.set({ mode: getDragMode(originX, originSpan, scale.get(), canDraw), originX, originSpan });
-    if (drag.get()?.mode === 'draw') {
-      updateDrag({ x, changeX: 0 });
+    const mode = getDragMode(originX, originSpan, scale.get(), canDraw);
+    const newDrag = { mode, originX, originMs: convertXToTime(originX, scale.get()), originSpan };
+    drag.set(newDrag);
+    fingerX.set(x);
+    if (mode === 'draw') {
+      updateSelection(newDrag);
     }
+    runAutoScroll();
   }
 
   function cancelDrag() {
@@ -103,8 +134,10 @@ export function useTimelineGestures({
     drag.set(null);
   }
 
+  // Ends the auto-scroll loop when the timeline unmounts under the finger.
+  useEffect(() => () => drag.set(null), [drag]);
+
   const panGesture = usePanGesture({
-    testID: 'timeline-pan',
     maxPointers: 1,
     activeOffsetX: [-4, 4],
     failOffsetY: [-12, 12],
@@ -123,7 +156,6 @@ export function useTimelineGestures({
   });
 
   const tapGesture = useTapGesture({
-    testID: 'timeline-tap',
     maxDistance: 8,
     onActivate: (event) => {
       const timeMs = clamp(Math.round(convertXToTime(event.x, scale.get())), 0, durationMs);

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { Span } from '@/domain/segment';
@@ -13,6 +13,7 @@ export function useViewport(durationMs: number) {
   const current = useSharedValue<Viewport>({ startMs: 0, lengthMs: durationMs });
   /** The edge that was adjusted last, which the zoom buttons close in on. */
   const focusMs = useSharedValue<number | null>(null);
+  const viewportBeforeReveal = useRef<Viewport | null>(null);
 
   return useMemo(() => {
     function animateTo(viewport: Viewport) {
@@ -22,11 +23,19 @@ export function useViewport(durationMs: number) {
     return {
       current,
       focusMs,
-      animateTo,
 
       revealSpan(span: Span) {
         focusMs.set(span.startMs);
+        viewportBeforeReveal.current ??= current.get();
         animateTo(fitViewport(current.get(), span, durationMs));
+      },
+
+      /** Undoes the zooming that `revealSpan` has done. */
+      restoreViewport() {
+        if (viewportBeforeReveal.current) {
+          animateTo(viewportBeforeReveal.current);
+          viewportBeforeReveal.current = null;
+        }
       },
 
       revealTime(timeMs: number) {

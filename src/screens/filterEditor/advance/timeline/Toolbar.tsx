@@ -1,3 +1,5 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { View } from 'react-native';
@@ -15,6 +17,7 @@ import type { Segment } from '@/domain/segment';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII } from '@/theme/tokens';
 
+import type { TrackTransport } from '../useTrackTransport';
 import { useMirroredValue } from './useMirroredValue';
 import type { ViewportControls } from './useViewport';
 import { MIN_VIEWPORT_LENGTH_MS, placeViewport } from './viewport';
@@ -25,20 +28,28 @@ const SIDE_PADDING = 4;
 const WINDOW_HEIGHT = 20;
 const MIN_WINDOW_WIDTH = 14;
 
-interface ZoomBarProps {
+interface ToolbarProps {
   width: number;
   durationMs: number;
   segments: Segment[];
   viewport: ViewportControls;
+  transport: TrackTransport;
   /** Returns the time that zooming closes in on. */
   getFocusMs(): number | null;
 }
 
-/** The one-thumb way to zoom and scroll: two buttons around an overview of the whole track. */
-export function ZoomBar({ width, durationMs, segments, viewport, getFocusMs }: ZoomBarProps) {
+/** Play, and the one-thumb way to zoom and scroll: two buttons around an overview of the track. */
+export function Toolbar({
+  width,
+  durationMs,
+  segments,
+  viewport,
+  transport,
+  getFocusMs,
+}: ToolbarProps) {
   const styles = useStyles();
   const { current } = viewport;
-  const overviewWidth = width - 2 * (BUTTON_SIZE + SIDE_PADDING);
+  const overviewWidth = width - 3 * BUTTON_SIZE - 2 * SIDE_PADDING;
   const { canZoomIn, canZoomOut } = useMirroredValue(
     () => {
       'worklet';
@@ -72,13 +83,20 @@ export function ZoomBar({ width, durationMs, segments, viewport, getFocusMs }: Z
   return (
     <View style={styles.bar}>
       <IconButton
+        icon={transport.isPlaying ? Pause : Play}
+        label={transport.isPlaying ? 'Pause this track' : 'Play this track'}
+        color="accentText"
+        isFilled
+        onPress={transport.togglePlayback}
+      />
+      <IconButton
         icon={ZoomOut}
         label="Zoom out"
         disabled={!canZoomOut}
         onPress={() => viewport.zoomBy(1 / ZOOM_FACTOR, getFocusMs())}
       />
       <GestureDetector gesture={gesture}>
-        <View testID="timeline-overview" collapsable={false} style={styles.overview}>
+        <View collapsable={false} style={styles.overview}>
           <View style={styles.track}>
             <SegmentMarks segments={segments} durationMs={durationMs} height={6} />
           </View>
