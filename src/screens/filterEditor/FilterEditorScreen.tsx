@@ -1,8 +1,10 @@
+import Share from 'lucide-react-native/icons/share';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MiniPlayer } from '@/components/MiniPlayer';
 import { useConfirm } from '@/components/ui/ConfirmationProvider';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Effect } from '@/domain/effect';
@@ -15,6 +17,7 @@ import { AdvanceTab } from './advance/AdvanceTab';
 import { useSegmentDraft } from './advance/useSegmentDraft';
 import { SaveEffectButton } from './simple/SaveEffectButton';
 import { SimpleTab } from './simple/SimpleTab';
+import Share from 'lucide-react-native/icons/share';
 import { useEffectDraft } from './simple/useEffectDraft';
 import { TemplatesTab } from './templates/TemplatesTab';
 
@@ -80,11 +83,23 @@ export function FilterEditorScreen({ navigation }: ScreenProps<'FilterEditor'>) 
     }
   }
 
+  const isEditingSegment = tab === 'advance' && segmentDraft.draft !== null;
+  const exportedTrack = tab === 'advance' ? arrangedTrack : currentTrack;
+  // An export renders what is saved, which is not what an open draft sounds like.
+  const exportButton = exportedTrack && (
+    <IconButton
+      icon={Share}
+      label="Export"
+      disabled={isEditingSegment}
+      onPress={() => navigation.navigate('Export', { trackId: exportedTrack.id })}
+    />
+  );
+
   return (
     <Screen>
       <ScreenHeader
         title="Filter Editor"
-        action={tab === 'simple' && <SaveEffectButton draft={effectDraft} />}
+        action={tab === 'simple' ? <SaveEffectButton draft={effectDraft} /> : exportButton}
       />
       <View style={styles.tabs}>
         <SegmentedControl
@@ -100,7 +115,7 @@ export function FilterEditorScreen({ navigation }: ScreenProps<'FilterEditor'>) 
         <AdvanceTab track={arrangedTrack} editor={segmentDraft} onPickTrack={setArrangedTrackId} />
       )}
       {tab === 'templates' && <TemplatesTab onOpenEffect={openEffect} />}
-      {!(tab === 'advance' && segmentDraft.draft) && <MiniPlayer />}
+      {!isEditingSegment && <MiniPlayer />}
     </Screen>
   );
 }

@@ -160,6 +160,12 @@ describe('AdvanceTab', () => {
     expect(getSegments(app, track)).toEqual([skip]);
   });
 
+  it('opens Export for the "Apply to" track', async () => {
+    await renderTab();
+    await pressControl('Export');
+    expect(screen.getByRole('heading', { name: 'Export' })).toBeOnTheScreen();
+  });
+
   it('cancels the waveform on leaving', async () => {
     engine.holdNextCall('getWaveform');
     await renderTab();

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Track } from '@/domain/track';
 import type { Waveform } from '@/domain/waveform';
-import { loadWaveform } from '@/features/waveform/loadWaveform';
+import { loadWaveform, type WaveformRequest } from '@/features/waveform/loadWaveform';
 import { useStores } from '@/hooks/useStores';
 
 interface WaveformState {
@@ -15,7 +15,7 @@ const INITIAL_STATE: WaveformState = { waveform: null, isComplete: false };
 
 /** Loads the waveform progressively, and cancels the work on unmount. */
 export function useWaveform({ id, audioFingerprint, durationMs }: Track) {
-  const { services, library } = useStores();
+  const { services, library, trackFiles } = useStores();
   const [state, setState] = useState(INITIAL_STATE);
   const hasFailed = state.error !== undefined;
 
@@ -29,18 +29,21 @@ export function useWaveform({ id, audioFingerprint, durationMs }: Track) {
         setState(newState);
       }
     };
-    loadWaveform(services, {
+    const request: WaveformRequest = {
       audioFingerprint,
       durationMs,
       signal: controller.signal,
       openFile: () => library.getState().openTrackFile(id),
       onProgress: (waveform) => publishState({ waveform, isComplete: false }),
-    }).then(
-      (waveform) => publishState({ waveform, isComplete: true }),
-      (error: unknown) => publishState({ ...INITIAL_STATE, error }),
-    );
+    };
+    trackFiles.locks
+      .runRead(id, () => loadWaveform(services, request))
+      .then(
+        (waveform) => publishState({ waveform, isComplete: true }),
+        (error: unknown) => publishState({ ...INITIAL_STATE, error }),
+      );
     return () => controller.abort();
-  }, [services, library, id, audioFingerprint, durationMs, hasFailed]);
+  }, [services, library, trackFiles, id, audioFingerprint, durationMs, hasFailed]);
 
   return { ...state, hasFailed, retryLoading: () => setState(INITIAL_STATE) };
 }
