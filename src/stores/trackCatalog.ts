@@ -3,7 +3,7 @@ import { getPlayLengthMs } from '@/domain/playLength';
 import type { TrackCatalog } from '@/player/player';
 import type { TrackSettings } from '@/services/audioEngine/audioEngine';
 
-import { findEffect, type EffectStore } from './effectStore';
+import { findEffect, resolveSegments, type EffectStore } from './effectStore';
 import type { LibraryStore } from './libraryStore';
 import { getTrackSegments, type SegmentStore } from './segmentStore';
 import type { SettingsStore } from './settingsStore';
@@ -18,19 +18,10 @@ export interface CatalogStores {
 /** Resolves a track's saved effect, segments and balance into what the engine takes. */
 export function getTrackSettings(stores: CatalogStores, trackId: string): TrackSettings {
   const track = stores.library.getState().tracksById.get(trackId);
-  const resolveEffect = (effectId: string | null | undefined) =>
-    getEffectParameters(findEffect(stores.effects.getState(), effectId));
-
+  const effectState = stores.effects.getState();
   return {
-    effect: resolveEffect(track?.activeEffectId),
-    segments: getTrackSegments(stores.segments.getState(), trackId).map(
-      ({ startMs, endMs, isSkip, effectId }) => ({
-        startMs,
-        endMs,
-        isSkip,
-        effect: resolveEffect(effectId),
-      }),
-    ),
+    effect: getEffectParameters(findEffect(effectState, track?.activeEffectId)),
+    segments: resolveSegments(effectState, getTrackSegments(stores.segments.getState(), trackId)),
     balanceL: track?.balanceL ?? 1,
     balanceR: track?.balanceR ?? 1,
   };

@@ -1,4 +1,4 @@
-import Share from 'lucide-react-native/icons/share';
+import Download from 'lucide-react-native/icons/download';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,7 +17,6 @@ import { AdvanceTab } from './advance/AdvanceTab';
 import { useSegmentDraft } from './advance/useSegmentDraft';
 import { SaveEffectButton } from './simple/SaveEffectButton';
 import { SimpleTab } from './simple/SimpleTab';
-import Share from 'lucide-react-native/icons/share';
 import { useEffectDraft } from './simple/useEffectDraft';
 import { TemplatesTab } from './templates/TemplatesTab';
 
@@ -88,7 +87,7 @@ export function FilterEditorScreen({ navigation }: ScreenProps<'FilterEditor'>) 
   // An export renders what is saved, which is not what an open draft sounds like.
   const exportButton = exportedTrack && (
     <IconButton
-      icon={Share}
+      icon={Download}
       label="Export"
       disabled={isEditingSegment}
       onPress={() => navigation.navigate('Export', { trackId: exportedTrack.id })}

@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -46,7 +46,7 @@ export const SegmentRow = memo(function SegmentRow({
         trailing={<Icon icon={Pencil} size={18} color="secondaryText" />}
         actions={
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             label={`Delete ${label}`}
             color="secondaryText"
             onPress={() => onDelete(segment)}

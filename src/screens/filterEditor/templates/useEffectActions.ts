@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { useConfirm } from '@/components/ui/ConfirmationProvider';
@@ -68,7 +68,7 @@ export function useEffectActions(openEffect: OpenEffect, startRenaming: (effect:
       isCustom && { label: 'Rename', icon: TextCursorInput, onPress: () => startRenaming(effect) },
       isCustom && {
         label: 'Delete',
-        icon: Trash2,
+        icon: Trash,
         isDestructive: true,
         onPress: () => confirmDeletion(effect).catch(showError),
       },

@@ -9,7 +9,7 @@ export const WAVEFORM_HEIGHT = 112;
 export const MIN_VIEWPORT_LENGTH_MS = 1000;
 /** A revealed span is zoomed when it fills less of the viewport than this. */
 const MIN_REVEALED_FRACTION = 0.08;
-export const MIN_TICK_SPACING = 76;
+export const MIN_TICK_SPACING = 72;
 const TICK_STEPS_MS = [
   0.1, 0.2, 0.5, 1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 14_400, 21_600,
 ].map((seconds) => seconds * 1000);
