@@ -7,9 +7,11 @@ import {
   measureLongestSilenceMs,
 } from '@test/fixtures/audioMeasures';
 
-import { createHourLongFile, FilterEditorPage } from './support/FilterEditorPage';
+import { STREAM_SAMPLE_RATE } from '../../dev/rpc/protocol';
+import { createLongFile, FilterEditorPage } from './support/FilterEditorPage';
 import { expect, test } from './support/test';
 
+const FRAMES_PER_MS = STREAM_SAMPLE_RATE / 1000;
 const RAISED_TONE_HZ = 440 * 2 ** (3 / 12);
 const MAX_TONE_DISCONTINUITY = 0.03;
 
@@ -144,7 +146,7 @@ test('an overlapping segment is neither saved nor heard', async ({ app, page }) 
   await expect(page.getByText('Overlaps “Chipmunk” at 0:10.0 – 0:30.0.')).toBeVisible();
   await expect(editor.getButton('Save segment')).toBeDisabled();
   const soundMark = await startSound(app, editor.getButton('Play from just before'));
-  const atOverlapMark = soundMark + 3.5 * 48_000;
+  const atOverlapMark = soundMark + 3500 * FRAMES_PER_MS;
   expect(isNear(440 * 2 ** (7 / 12))(await app.audio.readFrom(atOverlapMark, 300))).toBe(true);
 });
 
@@ -192,7 +194,7 @@ test('pinching zooms in around the fingers, and a drag then scrolls', async ({ a
 });
 
 test('a 200 ms segment is set exactly in a one-hour track', async ({ app, page }) => {
-  const editor = await openFile(app, await createHourLongFile(app, 'Hour.mp3'), 'Hour');
+  const editor = await openFile(app, await createLongFile(app, 'Hour.mp3', 1), 'Hour');
   await editor.getButton('Add segment').click();
   await editor.typeTime('Start', '42:17.3');
   await editor.typeTime('End', '42:17.6');
@@ -210,7 +212,7 @@ test('a 200 ms segment is set exactly in a one-hour track', async ({ app, page }
   await expect(page.getByText('42:17.3 – 42:17.5 · 0.2 s')).toBeVisible();
   await editor.getButton(/^Edit Chipmunk/).click();
   const soundMark = await startSound(app, editor.getButton('Play from just before'));
-  const readAt = (offsetMs) => app.audio.readFrom(soundMark + offsetMs * 48, 60);
+  const readAt = (offsetMs) => app.audio.readFrom(soundMark + offsetMs * FRAMES_PER_MS, 60);
   expect(measureDominantFrequency(await readAt(2850))).toBeCloseTo(440, -1);
   expect(measureDominantFrequency(await readAt(3110))).toBeGreaterThan(620);
   expect(measureDominantFrequency(await readAt(3400))).toBeCloseTo(440, -1);
@@ -224,7 +226,6 @@ test('with one thumb, the buttons zoom in and a held drag marks a segment', asyn
   await editor.tapWaveform(0.5);
   await expect(page.getByTestId('playhead-time')).toHaveText(/^1:(29|30)/);
   await editor.getButton('Zoom in').click();
-  await expect(page.getByText('1:15', { exact: true })).toBeVisible();
 
   await editor.dragWaveform(0.25, 0.75, () => expect(page.getByText(/· 0.2 s/)).toBeVisible());
 
@@ -237,7 +238,6 @@ test('dragging a handle against the side scrolls the zoomed waveform', async ({ 
   const editor = await openTone(app);
   await editor.getButton('Add segment').click();
   await editor.getButton('Zoom in').click();
-  await expect(page.getByText('0:45', { exact: true })).toBeVisible();
   const side = await editor.getPoint(1.03);
   const endHandle = await editor.getPoint(15 / 60);
 

@@ -5,17 +5,31 @@ import { EDGE_PADDING } from '@/screens/filterEditor/advance/timeline/viewport';
 
 import type { PreviewApp } from './PreviewApp';
 
-/** Writes one hour of a tone that swells and fades. A short file is looped, which takes no encoding. */
-export async function createHourLongFile(app: PreviewApp, fileName: string): Promise<string> {
+/** Writes an MP3 of a 440 Hz tone that varies in level, by looping a short one without encoding. */
+export async function createLongFile(
+  app: PreviewApp,
+  fileName: string,
+  hourCount: number,
+): Promise<string> {
   const loopPath = await app.createAudioFile('loop.mp3', {
     durationMs: 72_000,
     sampleRate: 8000,
+    encoderArguments: ['-ac', '1', '-b:a', '8k'],
     getSample: (time) =>
       (0.3 + 0.15 * Math.sin(time / 5) + 0.1 * Math.sin(time * 9)) *
       Math.sin(2 * Math.PI * 440 * time),
   });
   const filePath = await app.createFile(fileName, '');
-  const loopArguments = ['-stream_loop', '-1', '-i', loopPath, '-t', '3600', '-c', 'copy'];
+  const loopArguments = [
+    '-stream_loop',
+    '-1',
+    '-i',
+    loopPath,
+    '-t',
+    `${hourCount}:00:00`,
+    '-c',
+    'copy',
+  ];
   execFileSync('ffmpeg', ['-v', 'error', '-y', ...loopArguments, filePath]);
   return filePath;
 }
@@ -57,10 +71,25 @@ export class FilterEditorPage {
     await expect(this.page.getByRole('dialog')).toBeHidden();
   }
 
+  /** Resolves once the waveform has stopped zooming and scrolling. */
+  private async waitForViewport(): Promise<void> {
+    const canvas = this.page.getByTestId('timeline').locator('svg');
+    await canvas.evaluate(async (element) => {
+      let previousMarkup;
+      while (previousMarkup !== element.innerHTML) {
+        previousMarkup = element.innerHTML;
+        for (let frameCount = 0; frameCount < 4; frameCount++) {
+          await new Promise(requestAnimationFrame);
+        }
+      }
+    });
+  }
+
   /** Returns the page coordinates at `fraction` (0 to 1) of the waveform's viewport. */
   async getPoint(fraction: number): Promise<{ x: number; y: number }> {
     const timeline = this.page.getByTestId('timeline');
     await timeline.hover();
+    await this.waitForViewport();
     const { x, y, width, height } = await timeline.evaluate((element) =>
       element.getBoundingClientRect(),
     );
@@ -72,8 +101,14 @@ export class FilterEditorPage {
     const end = await this.getPoint(endFraction);
     const start = await this.getPoint(startFraction);
     await this.page.mouse.move(start.x, start.y);
-    await this.page.mouse.down();
-    await whileHeld?.();
+    if (whileHeld) {
+      await this.page.mouse.down();
+      await whileHeld();
+    } else {
+      // Sent together, so that a slow machine cannot turn the drag into a hold.
+      const firstX = start.x + Math.sign(end.x - start.x) * 8;
+      await Promise.all([this.page.mouse.down(), this.page.mouse.move(firstX, start.y)]);
+    }
     await this.page.mouse.move(end.x, end.y, { steps: 4 });
     await this.page.mouse.up();
   }

@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs';
 
-import { createHourLongFile, FilterEditorPage } from '@test/e2e/support/FilterEditorPage';
+import { createLongFile, FilterEditorPage } from '@test/e2e/support/FilterEditorPage';
 
 import { expect, test } from '../scene';
 
@@ -87,7 +87,7 @@ test('advance mode', async ({ app, page, capture }) => {
 
 test('long and missing tracks', async ({ app, page, capture }) => {
   const editor = new FilterEditorPage(page);
-  const filePath = await createHourLongFile(app, 'Night Session.mp3');
+  const filePath = await createLongFile(app, 'Night Session.mp3', 1);
   await app.importFiles([filePath]);
   await editor.openTrack('Night Session');
   await editor.draftSegment('Skip', '42:17.3', '42:17.5');
@@ -100,4 +100,12 @@ test('long and missing tracks', async ({ app, page, capture }) => {
   await editor.openTab('Advance');
   await expect(editor.getButton('Try again')).toBeVisible();
   await capture('waveform-failed');
+});
+
+test('a waveform that is still loading', async ({ app, page, capture }) => {
+  const editor = new FilterEditorPage(page);
+  await app.importFiles([await createLongFile(app, 'Audiobook.mp3', 23)]);
+  await editor.openTrack('Audiobook');
+  await expect(page.getByText('Drawing the waveform…')).toBeVisible();
+  await capture('waveform-loading');
 });

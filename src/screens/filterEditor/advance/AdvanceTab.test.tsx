@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteEffectEverywhere } from '@/stores/effectUsage';
 import { addEffect, addSegment, getSegments } from '@test/support/filterEditorData';
@@ -15,7 +15,7 @@ const TIME_FIELD_LABEL = 'Minutes and seconds';
 async function typeTime(edgeLabel, text) {
   await pressControl(new RegExp(`^${edgeLabel} time`));
   await submitText(TIME_FIELD_LABEL, text);
-  await waitForElementToBeRemoved(() => screen.queryByLabelText(TIME_FIELD_LABEL));
+  await waitFor(() => expect(screen.queryAllByLabelText(TIME_FIELD_LABEL).length).toBe(0));
 }
 
 describe('AdvanceTab', () => {
