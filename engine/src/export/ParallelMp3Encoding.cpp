@@ -14,8 +14,8 @@ namespace {
 
 constexpr size_t kOverlapPacketCount = kMp3WarmUpPacketCount + 32;
 constexpr size_t kOverlapFrameCount = kOverlapPacketCount * kMp3PacketFrameCount;
-constexpr size_t kStrideFrameCount = 10 * kMp3PaddingPeriod * kMp3PacketFrameCount;
-// Three encoders keep up with the renderer, and each holds a chunk of 5 MB.
+constexpr size_t kStrideFrameCount = 8 * kMp3PaddingPeriod * kMp3PacketFrameCount;
+// Three encoders keep up with the renderer, and each holds a chunk of 4.4 MB.
 constexpr unsigned kMaxThreadCount = 3;
 
 // A stride of frames, preceded by the last kOverlapFrameCount frames of the chunk before it.
