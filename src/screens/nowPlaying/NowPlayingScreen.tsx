@@ -77,8 +77,12 @@ export function NowPlayingScreen({ navigation }: ScreenProps<'NowPlaying'>) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const closeScreen = useCallback(() => navigation.goBack(), [navigation]);
-  const { gesture, dragOffset } = useDismissDrag(closeScreen);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  // A gesture attaches to one detector, so the header and the cover each have their own.
+  const { gesture: headerGesture, dragOffset: headerOffset } = useDismissDrag(closeScreen);
+  const { gesture: coverGesture, dragOffset: coverOffset } = useDismissDrag(closeScreen);
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: headerOffset.get() + coverOffset.get() }],
+  }));
   const hasQueue = useStore(useStores().player.playback, ({ queue }) => queue.currentId !== null);
 
   useEffect(() => {
@@ -95,14 +99,14 @@ export function NowPlayingScreen({ navigation }: ScreenProps<'NowPlaying'>) {
         <Backdrop coverFileName={track?.coverUri ?? null} />
         {track && (
           <Animated.View style={[styles.fill, safeArea, dragStyle]}>
-            <GestureDetector gesture={gesture}>
-              <View collapsable={false} style={styles.fill}>
+            <GestureDetector gesture={headerGesture}>
+              <View collapsable={false}>
                 <Header track={track} onClose={closeScreen} />
-                <View style={[styles.fill, styles.padded]}>
-                  <TrackCard track={track} />
-                </View>
               </View>
             </GestureDetector>
+            <View style={[styles.fill, styles.padded]}>
+              <TrackCard track={track} dismissGesture={coverGesture} />
+            </View>
             <Controls track={track} />
           </Animated.View>
         )}
