@@ -44,7 +44,7 @@ function LyricsSync({ track, lyrics }: LoadedLyricsProps) {
     return confirm({
       title: 'Save before the end?',
       message: `${formatCount(remainingCount, 'line')} will stay in the lyrics without a time.`,
-      confirmLabel: 'Save',
+      confirmLabel: 'Save anyway',
       cancelLabel: 'Keep tapping',
     });
   }
