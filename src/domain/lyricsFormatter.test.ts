@@ -63,7 +63,8 @@ describe('formatLyrics', () => {
   });
 
   it('keeps the times that were parsed from malformed text', () => {
-    const getTimes = ({ lines }) => lines.filter((line) => !line.isUntimed).map(({ timeMs }) => timeMs);
+    const getTimes = ({ lines }) =>
+      lines.filter((line) => !line.isUntimed).map(({ timeMs }) => timeMs);
     const property = fc.property(lrcFragments, (text) => {
       const parsed = parseLyrics(text);
       const reparsed = parseLyrics(formatLyrics(parsed.lines, parsed.headers));

@@ -96,7 +96,10 @@ test('lines follow source time at another speed', async ({ app, page }) => {
   expect(Math.abs(lineIndex + 0.5 - sourceSeconds)).toBeLessThan(0.8);
 });
 
-test('the highlighted line stays in view after a seek through 4,000 lines', async ({ app, page }) => {
+test('the highlighted line stays in view after a seek through 4,000 lines', async ({
+  app,
+  page,
+}) => {
   await playTone(app, { lyrics: createNumberedLyrics(4000, 30) });
   await getButton(page, 'Pause').click();
   await getButton(page, 'Show lyrics').click();
@@ -108,7 +111,10 @@ test('the highlighted line stays in view after a seek through 4,000 lines', asyn
   await expect(getHighlightedLine(page)).toBeInViewport({ ratio: 1 });
 });
 
-test('swiping up shows the lyrics, and swiping down returns to the cover', async ({ app, page }) => {
+test('swiping up shows the lyrics, and swiping down returns to the cover', async ({
+  app,
+  page,
+}) => {
   await playTone(app, { lyrics: 'My own words' });
 
   await dragVertically(page.getByRole('heading', { name: 'Tone' }), -200);

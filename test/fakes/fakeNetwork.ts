@@ -30,6 +30,7 @@ export function createFakeNetwork() {
   return network;
 }
 
+/** Finds `results` for every title but one with the word "instrumental". */
 export function createFakeLyricsSource(network: FakeNetwork) {
   const fake = {
     results: [
@@ -41,7 +42,7 @@ export function createFakeLyricsSource(network: FakeNetwork) {
       const { results } = fake;
       fake.queries.push({ artist, title });
       await network.simulateTransfer();
-      return results;
+      return /instrumental/i.test(title) ? [] : results;
     },
   };
   return fake;

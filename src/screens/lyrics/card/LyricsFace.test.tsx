@@ -38,7 +38,9 @@ describe('LyricsFace', () => {
   });
 
   it('mounts only a few of thousands of lines', async () => {
-    await renderLyricsCard(Array.from({ length: 5000 }, (_, index) => `[${index}:00]Line`).join('\n'));
+    await renderLyricsCard(
+      Array.from({ length: 5000 }, (_, index) => `[${index}:00]Line`).join('\n'),
+    );
     expect(screen.getAllByText('Line').length).toBeLessThan(40);
   });
 

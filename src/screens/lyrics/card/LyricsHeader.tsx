@@ -26,7 +26,11 @@ function LyricsMenuButton({ track }: { track: Track }) {
   const [menuTrack, setMenuTrack] = useState(track);
   const params = { trackId: menuTrack.id };
   const actions: MenuAction[] = [
-    { label: 'Edit text', icon: Pencil, onPress: () => navigation.navigate('LyricsEditor', params) },
+    {
+      label: 'Edit text',
+      icon: Pencil,
+      onPress: () => navigation.navigate('LyricsEditor', params),
+    },
     {
       label: 'Sync by tapping',
       icon: Pointer,
