@@ -40,9 +40,12 @@ export function createLyricsStore({ database }: StoreContext): LyricsStore {
     /** Publishes the entry that `update` resolves to, having loaded the current one if needed. */
     function updateEntry(trackId: string, update: (entry: TrackLyrics) => Promise<TrackLyrics>) {
       return runExclusive(async () => {
-        const entry = get().entriesByTrackId.get(trackId) ?? (await selectEntry(trackId));
-        const updatedEntry = await update(entry);
-        set({ entriesByTrackId: new Map(get().entriesByTrackId).set(trackId, updatedEntry) });
+        const { entriesByTrackId } = get();
+        const loadedEntry = entriesByTrackId.get(trackId);
+        const entry = await update(loadedEntry ?? (await selectEntry(trackId)));
+        if (entry !== loadedEntry) {
+          set({ entriesByTrackId: new Map(entriesByTrackId).set(trackId, entry) });
+        }
       });
     }
 

@@ -3,8 +3,11 @@ import { measureDominantFrequency } from '@test/fixtures/audioMeasures';
 
 import { expect, test } from './support/test';
 
+const HIGHLIGHTED_LINE = '[data-testid=lyrics-row][aria-selected=true]';
+const SPED_UP_SPEED = 1.18;
+
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getHighlightedLine = (page) => page.locator('[role=button][aria-selected=true]');
+const getHighlightedLine = (page) => page.locator(HIGHLIGHTED_LINE);
 
 function createNumberedLyrics(lineCount, intervalMs) {
   return formatLyrics(
@@ -19,6 +22,7 @@ async function playTone(app, tags = {}) {
   const options = { frequenciesHz: [440], durationMs: 120_000, tags };
   await app.importFiles([await app.createAudioFile('Tone.flac', options)]);
   await app.page.getByRole('button', { name: /^Tone, / }).click();
+  await getButton(app.page, 'Show lyrics').waitFor();
 }
 
 async function reopenLyricsAfterRestart(app) {
@@ -30,10 +34,10 @@ async function reopenLyricsAfterRestart(app) {
 /** Resolves to the elapsed time that is shown in the frame in which `text` is highlighted. */
 async function getTimeOfHighlight(page, text) {
   const handle = await page.waitForFunction(
-    (expectedText) =>
-      document.querySelector('[role=button][aria-selected=true]')?.textContent === expectedText &&
+    ([selector, expectedText]) =>
+      document.querySelector(selector)?.textContent === expectedText &&
       document.querySelector('[data-testid=elapsed-time]').textContent,
-    text,
+    [HIGHLIGHTED_LINE, text],
   );
   return handle.jsonValue();
 }
@@ -77,7 +81,7 @@ test('written plain text shows without syncing after a restart', async ({ app, p
 
 test('lines follow source time at another speed', async ({ app, page }) => {
   await playTone(app, { lyrics: createNumberedLyrics(120, 1000) });
-  await page.getByRole('radio', { name: 'Slowed + Reverb' }).click();
+  await page.getByRole('radio', { name: 'Sped Up' }).click();
   await getButton(page, 'Show lyrics').click();
   await getButton(page, 'Pause').click();
   await app.audio.waitForSilence();
@@ -90,9 +94,9 @@ test('lines follow source time at another speed', async ({ app, page }) => {
   await getButton(page, 'Pause').click();
   const silenceMark = await app.audio.waitForSilence();
 
-  const sourceSeconds = (0.8 * app.audio.getElapsedMs(soundMark, silenceMark)) / 1000;
+  const sourceSeconds = (SPED_UP_SPEED * app.audio.getElapsedMs(soundMark, silenceMark)) / 1000;
   const lineIndex = Number((await getHighlightedLine(page).innerText()).replace('Line ', ''));
-  expect(measureDominantFrequency(audio)).toBeCloseTo(440 * 0.8, -1);
+  expect(measureDominantFrequency(audio)).toBeCloseTo(440 * SPED_UP_SPEED, -1);
   expect(Math.abs(lineIndex + 0.5 - sourceSeconds)).toBeLessThan(0.8);
 });
 

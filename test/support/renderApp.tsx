@@ -21,7 +21,10 @@ export async function renderApp({ services }: TestApp): Promise<void> {
 /** Waits for the control with the accessible `name`, and presses it. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await runAndFlush(() => fireEvent.press(control));
+  // The handler's promise is not awaited: it may be waiting for a dialog that the test answers next.
+  await runAndFlush(() => {
+    fireEvent.press(control);
+  });
 }
 
 /** Drags the slider with the accessible `name` to `value`, and releases it unless told not to. */

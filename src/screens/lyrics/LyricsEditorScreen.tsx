@@ -25,7 +25,7 @@ const PLACEHOLDER =
 
 const TextStatus = memo(function TextStatus({ text }: { text: string }) {
   return (
-    <AppText size={13} color="secondaryText" numberOfLines={2} isTabular style={styles.status}>
+    <AppText size={12} color="secondaryText" numberOfLines={2} isTabular style={styles.status}>
       {text.trim() === '' ? '.lrc or .txt' : formatLyricsSummary(summarizeLyrics(text))}
     </AppText>
   );
@@ -97,7 +97,7 @@ export function LyricsEditorScreen({ route }: ScreenProps<'LyricsEditor'>) {
 const styles = StyleSheet.create({
   saveButton: { marginRight: 14 },
   body: { flex: 1, gap: 12, paddingHorizontal: PAGE_PADDING, paddingTop: 4 },
-  row: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 8 },
   input: { lineHeight: 22 },
   status: { flex: 1 },
 });

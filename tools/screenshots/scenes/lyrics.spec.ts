@@ -19,8 +19,8 @@ function clickButton(page: Page, name: string | RegExp): Promise<void> {
 async function openLyricsCard(app: PreviewApp, title: RegExp): Promise<void> {
   await app.importSampleMusic();
   await clickButton(app.page, title);
-  await clickButton(app.page, 'Pause');
   await clickButton(app.page, 'Show lyrics');
+  await clickButton(app.page, 'Pause');
 }
 
 test('synced lyrics', async ({ app, page, capture }) => {

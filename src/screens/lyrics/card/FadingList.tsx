@@ -11,22 +11,17 @@ import { clamp } from '@/domain/math';
 
 import { PullDownScrollView } from './PullDownScrollView';
 
-const FADE_FRACTION = 0.16;
-/** A row is transparent when only this much of it is inside the viewport. */
-const MAX_HIDDEN_HEIGHT = 24;
+/** A row is transparent when half of it is outside the viewport, but a very tall one only later. */
+const MAX_HIDDEN_FRACTION = 0.35;
 
 interface Viewport {
   scrollOffset: SharedValue<number>;
   paddingTop: number;
   height: number;
+  fadeHeight: number;
 }
 
 const ViewportContext = createContext<Viewport | null>(null);
-
-export function getFadeHeight(viewportHeight: number): number {
-  'worklet';
-  return viewportHeight * FADE_FRACTION;
-}
 
 interface FadingCellProps extends Pick<ViewProps, 'children' | 'onLayout'> {
   ref: Ref<View>;
@@ -36,7 +31,7 @@ interface FadingCellProps extends Pick<ViewProps, 'children' | 'onLayout'> {
 // Rows fade one by one: the card is translucent, so a gradient over its edges would show.
 function FadingCell({ ref, style, onLayout, children }: FadingCellProps) {
   const viewport = useContext(ViewportContext);
-  const rowHeight = useSharedValue(2 * MAX_HIDDEN_HEIGHT);
+  const rowHeight = useSharedValue(0);
   const { top } = style;
   const fadeStyle = useAnimatedStyle(() => {
     if (!viewport) {
@@ -44,8 +39,8 @@ function FadingCell({ ref, style, onLayout, children }: FadingCellProps) {
     }
     const rowTop = viewport.paddingTop + top - viewport.scrollOffset.get();
     const edgeDistance = Math.min(rowTop + rowHeight.get(), viewport.height - rowTop);
-    const hiddenHeight = Math.min(rowHeight.get() / 2, MAX_HIDDEN_HEIGHT);
-    return { opacity: clamp((edgeDistance - hiddenHeight) / getFadeHeight(viewport.height), 0, 1) };
+    const hiddenHeight = Math.min(rowHeight.get() / 2, viewport.height * MAX_HIDDEN_FRACTION);
+    return { opacity: clamp((edgeDistance - hiddenHeight) / viewport.fadeHeight, 0, 1) };
   });
 
   return (
@@ -65,6 +60,7 @@ function FadingCell({ ref, style, onLayout, children }: FadingCellProps) {
 interface FadingListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   height: number;
+  fadeHeight: number;
   paddingTop: number;
   paddingBottom: number;
 }
@@ -72,6 +68,7 @@ interface FadingListProps<Item> extends FlashListProps<Item> {
 /** The Lyrics card's virtualized list, whose rows fade out towards its top and bottom. */
 export function FadingList<Item>({
   height,
+  fadeHeight,
   paddingTop,
   paddingBottom,
   onScroll,
@@ -79,8 +76,8 @@ export function FadingList<Item>({
 }: FadingListProps<Item>) {
   const scrollOffset = useSharedValue(0);
   const viewport = useMemo(
-    () => ({ scrollOffset, paddingTop, height }),
-    [scrollOffset, paddingTop, height],
+    () => ({ scrollOffset, paddingTop, height, fadeHeight }),
+    [scrollOffset, paddingTop, height, fadeHeight],
   );
   return (
     <ViewportContext value={viewport}>

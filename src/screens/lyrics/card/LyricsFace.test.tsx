@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import * as appTextModule from '@/components/ui/AppText';
 import { pressControl, runAndFlush } from '@test/support/renderApp';
@@ -88,8 +88,11 @@ describe('LyricsFace', () => {
   });
 
   it('returns to the cover on the back button', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderLyricsCard(LYRICS);
+    await pressControl('Hide lyrics');
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressControl('Show lyrics');
     const [, handleBackPress] = addListener.mock.lastCall;
     await runAndFlush(handleBackPress);
     expect(screen.getByRole('button', { name: 'Show lyrics' })).toBeOnTheScreen();

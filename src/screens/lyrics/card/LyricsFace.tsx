@@ -60,4 +60,4 @@ export function LyricsFace({ track }: { track: Track }) {
   );
 }
 
-const styles = StyleSheet.create({ body: { flex: 1 } });
+const styles = StyleSheet.create({ body: { flex: 1, marginTop: 4 } });

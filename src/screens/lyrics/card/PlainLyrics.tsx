@@ -5,7 +5,12 @@ import { AppText } from '@/components/ui/AppText';
 import { getPlainLines } from '@/domain/lyricsParser';
 import { PAGE_PADDING } from '@/theme/tokens';
 
-import { FadingList, getFadeHeight } from './FadingList';
+import { FadingList } from './FadingList';
+
+const FADE_HEIGHT = 40;
+const MIN_LINE_HEIGHT = 28;
+/** Puts the first and last lines just outside the fade. */
+const PADDING = FADE_HEIGHT - MIN_LINE_HEIGHT / 2;
 
 function renderLine({ item }: { item: string }) {
   return (
@@ -17,18 +22,18 @@ function renderLine({ item }: { item: string }) {
 
 export function PlainLyrics({ text, height }: { text: string; height: number }) {
   const lines = useMemo(() => getPlainLines(text), [text]);
-  const padding = getFadeHeight(height) - 12;
   return (
     <FadingList
       data={lines}
       renderItem={renderLine}
       height={height}
-      paddingTop={padding}
-      paddingBottom={padding}
+      fadeHeight={FADE_HEIGHT}
+      paddingTop={PADDING}
+      paddingBottom={PADDING}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: 28, paddingHorizontal: PAGE_PADDING, paddingVertical: 5 },
+  line: { minHeight: MIN_LINE_HEIGHT, paddingHorizontal: PAGE_PADDING, paddingVertical: 5 },
 });

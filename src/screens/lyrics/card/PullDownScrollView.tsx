@@ -9,7 +9,7 @@ export function PullDownScrollView({ onScroll, ...props }: ComponentProps<typeof
   const [isAtTop, setIsAtTop] = useState(true);
   const gesture = useSlideGesture(useCardSlide(), 'cover', isAtTop);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.fill}>
         <ScrollView
           scrollEventThrottle={16}

@@ -16,6 +16,7 @@ import { SyncedRow } from './SyncedRow';
 import { ACTIVE_ROW_POSITION, useRowFollowing } from './useRowFollowing';
 
 const MIN_ROW_HEIGHT = 44;
+const FADE_FRACTION = 0.32;
 
 interface SyncedLyricsProps {
   lyrics: Lyrics;
@@ -51,6 +52,7 @@ export function SyncedLyrics({ lyrics, durationMs, height, isCompact }: SyncedLy
       {...listProps}
       data={rows}
       height={height}
+      fadeHeight={height * FADE_FRACTION}
       paddingTop={freeHeight * ACTIVE_ROW_POSITION}
       paddingBottom={freeHeight * (1 - ACTIVE_ROW_POSITION)}
       getItemType={(row) => row.kind}

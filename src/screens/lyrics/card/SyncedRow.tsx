@@ -42,6 +42,7 @@ export const SyncedRow = memo(function SyncedRow({
 
   return (
     <Tappable
+      testID="lyrics-row"
       aria-label={row.kind === 'gap' ? 'Instrumental' : row.text}
       aria-selected={isActive}
       accessibilityHint="Plays from this line"

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -70,7 +70,7 @@ export function useCardSlideState() {
 
   useFocusEffect(
     useCallback(() => {
-      if (!isOpen) {
+      if (!isOpen || Platform.OS !== 'android') {
         return undefined;
       }
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
