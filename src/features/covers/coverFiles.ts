@@ -6,13 +6,17 @@ export function getCoverDirectory(fileSystem: FileSystem): string {
   return `${fileSystem.documentDirectory}/covers`;
 }
 
+export function getSmallCoverName(coverFileName: string): string {
+  return coverFileName.replace('.jpg', '-small.jpg');
+}
+
 /** `coverFileName` is a name from `AudioEngine.storeCover`, as kept in `Track.coverUri`. */
 export function getCoverPath(
   fileSystem: FileSystem,
   coverFileName: string,
   size: CoverSize,
 ): string {
-  const fileName = size === 'small' ? coverFileName.replace('.jpg', '-small.jpg') : coverFileName;
+  const fileName = size === 'small' ? getSmallCoverName(coverFileName) : coverFileName;
   return `${getCoverDirectory(fileSystem)}/${fileName}`;
 }
 

@@ -35,6 +35,11 @@ export function isAppUri(uri: string): boolean {
   return uri.startsWith(APP_URI_PREFIX);
 }
 
+/** `relativePath` starts at the document directory. */
+export function createAppUri(relativePath: string): string {
+  return APP_URI_PREFIX + relativePath;
+}
+
 export function createTrackFiles({
   audioEngine,
   fileSystem,
@@ -64,7 +69,7 @@ export function createTrackFiles({
 
   async function createCopyUri(fileFormat: string): Promise<string> {
     await fileSystem.createDirectory(`${fileSystem.documentDirectory}/${COPY_DIRECTORY}`);
-    return `${APP_URI_PREFIX}${COPY_DIRECTORY}/${createId()}.${fileFormat}`;
+    return createAppUri(`${COPY_DIRECTORY}/${createId()}.${fileFormat}`);
   }
 
   return {
