@@ -8,6 +8,7 @@ const COMMANDS = new Map<string, () => Promise<{ runCommand: RunCommand }>>([
   ['parse-lyrics', () => import('./commands/parseLyrics')],
   ['probe-tracks', () => import('./commands/probeTracks')],
   ['record-playback', () => import('./commands/recordPlayback')],
+  ['write-tags', () => import('./commands/writeTags')],
 ]);
 
 async function main([name = '', ...args]: string[]): Promise<void> {

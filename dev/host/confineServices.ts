@@ -92,6 +92,10 @@ export function confineServices(services: FileServices, dataDirectory: string): 
       checkSource(source);
       checkSource(destination, checkPath);
     },
+    isPartialOverwrite(source, ...filePaths) {
+      checkSource(source);
+      filePaths.forEach(checkPath);
+    },
     export(request) {
       checkSource(request.source);
       checkPath(request.outputPath);

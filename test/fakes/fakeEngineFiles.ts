@@ -60,6 +60,12 @@ export function createFakeEngineFiles(disk: FakeDisk) {
       const sourcePath = disk.consumeSource(source);
       disk.writeFile(disk.consumeSource(destination), disk.readFile(sourcePath));
     },
+    async isPartialOverwrite(source, originalPath, replacementPath) {
+      const versions = [originalPath, replacementPath].map(disk.readFile);
+      return disk
+        .readFile(disk.consumeSource(source))
+        .every((byte, index) => versions.some((version) => version[index] === byte));
+    },
     async getWaveform(_requestId, source, bucketDurationMs) {
       const { durationMs } = readFakeAudio(disk, disk.consumeSource(source));
       const length = Math.ceil(durationMs / bucketDurationMs);

@@ -81,6 +81,10 @@ class AudioEngineModule final : public NativeAudioEngineCxxSpec<AudioEngineModul
   Promise copyFile(jsi::Runtime& runtime, Value source, Value destination) {
     return startRequest(runtime, __func__, {source, destination});
   }
+  Promise isPartialOverwrite(jsi::Runtime& runtime, Value source, std::string originalPath,
+                             std::string replacementPath) {
+    return startRequest(runtime, __func__, {source, originalPath, replacementPath});
+  }
   Promise getWaveform(jsi::Runtime& runtime, double requestId, Value source,
                       double bucketDurationMs) {
     return startRequest(runtime, __func__, {requestId, source, bucketDurationMs});

@@ -2,6 +2,7 @@
 #include "facade/ArgumentParsing.h"
 #include "facade/Methods.h"
 #include "facade/ValueCreation.h"
+#include "io/PartialOverwrite.h"
 #include "tags/CoverStore.h"
 #include "tags/TrackMetadata.h"
 #include "waveform/Waveform.h"
@@ -88,6 +89,19 @@ void startCopyFile(EngineContext& context, const Arguments& arguments,
       onOutcome);
 }
 
+void startPartialOverwriteCheck(EngineContext& context, const Arguments& arguments,
+                                const OutcomeCallback& onOutcome) {
+  const FileOpener openSource = parseFileSource(arguments.getArgument(0, "source"));
+  const std::string originalPath = arguments.getArgument(1, "originalPath").getPath();
+  const std::string replacementPath = arguments.getArgument(2, "replacementPath").getPath();
+  context.wholeFileJobs.submitJob(
+      [=](const auto&) {
+        return Value(isPartialOverwrite(*openSource(), *openFileForReading(originalPath),
+                                        *openFileForReading(replacementPath)));
+      },
+      onOutcome);
+}
+
 void startWaveform(EngineContext& context, const Arguments& arguments,
                    const OutcomeCallback& onOutcome) {
   const std::int64_t requestId = arguments.getArgument(0, "requestId").getInteger();
@@ -119,6 +133,7 @@ void addFileMethods(MethodTable& table) {
       {"getAudioChecksum", startAudioChecksum},
       {"getFileChecksum", startFileChecksum},
       {"copyFile", startCopyFile},
+      {"isPartialOverwrite", startPartialOverwriteCheck},
       {"getWaveform", startWaveform},
   });
   table.commands.insert({"cancelWaveform", cancelWaveform});

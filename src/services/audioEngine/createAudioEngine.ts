@@ -70,6 +70,7 @@ export function createAudioEngine(native: NativeEngine): AudioEngine {
     getAudioChecksum: wrapRequest(native.getAudioChecksum),
     getFileChecksum: wrapRequest(native.getFileChecksum),
     copyFile: wrapRequest(native.copyFile),
+    isPartialOverwrite: wrapRequest(native.isPartialOverwrite),
     getWaveform: wrapRequest(native.getWaveform),
     cancelWaveform: wrapCommand(native.cancelWaveform),
     export: wrapRequest(native.startExport),
