@@ -3,7 +3,8 @@ export interface TrackLocks {
   /** For an export or a waveform: `task` opens the track's file and reads it to the end. */
   runRead<Result>(trackId: string, task: () => Promise<Result>): Promise<Result>;
   runWrite<Result>(trackId: string, task: () => Promise<Result>): Promise<Result>;
-  isLocked(trackId: string): boolean;
+  /** Resolves when the writes that have been requested so far have settled. */
+  waitForWrites(trackId: string): Promise<void>;
 }
 
 interface LockState {
@@ -28,6 +29,8 @@ export function createTrackLocks(): TrackLocks {
   return {
     runRead: (trackId, task) => runTask(trackId, false, task),
     runWrite: (trackId, task) => runTask(trackId, true, task),
-    isLocked: (trackId) => states.has(trackId),
+    async waitForWrites(trackId) {
+      await states.get(trackId)?.lastWrite;
+    },
   };
 }

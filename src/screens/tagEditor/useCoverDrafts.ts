@@ -10,8 +10,8 @@ export function useCoverDrafts(trackId: string): CoverDrafts {
 
   useEffect(
     () => () => {
-      // A save that outlives the screen still reads its image, and the lock waits for that save.
-      trackFiles.locks.runRead(trackId, drafts.deleteFiles).catch(console.warn);
+      // A save that outlives the screen still reads its image.
+      trackFiles.locks.waitForWrites(trackId).then(drafts.deleteFiles).catch(console.warn);
     },
     [drafts, trackFiles, trackId],
   );

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { createAudioFile } from '@test/fixtures/audioFiles';
+import { createAudioFile, createImageFile } from '@test/fixtures/audioFiles';
 import { measureDominantFrequency, measureRms } from '@test/fixtures/audioMeasures';
 import {
   decodeAudioFile,
@@ -163,5 +163,41 @@ describe('export-track', () => {
     const { result } = exportTrack({ outputPath: 'unused.wav', effect: { sped: 2 } });
 
     expect(result).toEqual({ code: 'INVALID_ARGUMENT', message: expect.stringContaining('sped') });
+  });
+});
+
+describe('write-tags', () => {
+  /** Copies the tone into a directory of its own, and runs the command on the copy. */
+  function writeTags(tags, fileMode = 0o644) {
+    const musicDirectory = fs.mkdtempSync(resolvePath('music-'));
+    const filePath = path.join(musicDirectory, 'tone.flac');
+    fs.writeFileSync(filePath, fs.readFileSync(resolvePath('tone.flac')), { mode: fileMode });
+    fs.writeFileSync(resolvePath('tags.json'), JSON.stringify(tags));
+    const { result } = runCli('write-tags', filePath, 'tags.json');
+    expect(fs.readdirSync(musicDirectory)).toEqual(['tone.flac']);
+    const isUnchanged = fs.readFileSync(filePath).equals(fs.readFileSync(resolvePath('tone.flac')));
+    return { result, filePath, isUnchanged };
+  }
+
+  it('writes the given fields and keeps the others', async () => {
+    await createImageFile(resolvePath('cover.png'));
+    const { result, filePath } = writeTags({ title: 'Tide', coverPath: 'cover.png' });
+    const tags = { title: 'Tide', artist: 'AC/DC' };
+    expect(result).toMatchObject({ ...tags, hasCover: true });
+    expect(probeAudioFile(filePath)).toMatchObject({ tags, hasCover: true });
+  });
+
+  it('fails with FILE_READ_ONLY and leaves a read-only file unchanged', () => {
+    expect(writeTags({ title: 'Tide' }, 0o444)).toMatchObject({
+      result: { code: 'FILE_READ_ONLY' },
+      isUnchanged: true,
+    });
+  });
+
+  it('writes nothing when the cover is not an image', () => {
+    expect(writeTags({ title: 'Tide', coverPath: 'tags.json' })).toMatchObject({
+      result: { code: 'INVALID_IMAGE' },
+      isUnchanged: true,
+    });
   });
 });
