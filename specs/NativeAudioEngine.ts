@@ -33,7 +33,11 @@ export interface Spec extends TurboModule {
     source: CodegenTypes.UnsafeObject,
     destination: CodegenTypes.UnsafeObject,
   ): Promise<void>;
-  isPartialOverwrite(source: CodegenTypes.UnsafeObject, originalPath: string, replacementPath: string): Promise<boolean>;
+  isPartialOverwrite(
+    source: CodegenTypes.UnsafeObject,
+    originalPath: string,
+    replacementPath: string,
+  ): Promise<boolean>;
 
   getWaveform(
     requestId: number,

@@ -4,7 +4,9 @@ const initial = getTagTexts({ title: 'Tide ', artist: 'A; B', album: null, comme
 
 describe('getEditedTexts', () => {
   it('returns only the fields that differ, trimmed', () => {
-    expect(getEditedTexts(initial, { ...initial, album: ' Low Sun ' })).toEqual({ album: 'Low Sun' });
+    expect(getEditedTexts(initial, { ...initial, album: ' Low Sun ' })).toEqual({
+      album: 'Low Sun',
+    });
   });
 
   it('returns a cleared field as an empty string', () => {

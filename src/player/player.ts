@@ -277,7 +277,7 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
       applyCurrentSettings();
     },
 
-    /** Continues, without interruption, from the byte-identical file that the catalog now opens. */
+    /** Continues, without interruption, from the same audio in the file that the catalog now opens. */
     reopenTrack: (trackId: string) =>
       runExclusive(() =>
         engineTracks.replaceSources(trackId, () => catalog.openTrackFile(trackId)),

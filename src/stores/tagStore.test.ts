@@ -10,7 +10,8 @@ let app, services, disk, track, originalText;
 const getTrack = () => app.stores.library.getState().tracksById.get(track.id);
 const listPathsIn = (directory) => disk.listPaths().filter((path) => path.includes(directory));
 const listSaveFiles = () => listPathsIn('/tag-saves/');
-const saveTags = (changes = CHANGES, signal?) => app.stores.tags.saveTags(track.id, changes, signal);
+const saveTags = (changes = CHANGES, signal?) =>
+  app.stores.tags.saveTags(track.id, changes, signal);
 const saveEditedCopy = (changes = CHANGES) => app.stores.tags.saveEditedCopy(track.id, changes);
 const readCopy = () => readFakeAudio(disk, app.stores.trackFiles.getAppPath(getTrack().uri));
 const playTrack = () => app.stores.playerActions.playTrack(track.id, [track.id]);
@@ -191,7 +192,7 @@ describe('saveTags', () => {
 
 describe('saveEditedCopy', () => {
   it('points the track at the copy and keeps its settings', async () => {
-    const [effect] = app.stores.effects.getState().templates;
+    const [effect] = app.stores.effects.getState().effects;
     const settings = { activeEffectId: effect.id, balanceL: 0.5 };
     await app.stores.library.getState().updateTrack(track.id, settings);
     await saveEditedCopy();

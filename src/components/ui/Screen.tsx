@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,6 +43,7 @@ export function ScreenHeader({ title, action }: { title: string; action?: ReactN
 }
 
 interface ScreenContentProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
   /** Room for something that floats over the bottom, such as the mini player. */
   bottomSpace?: number;
 }

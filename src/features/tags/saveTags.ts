@@ -43,7 +43,10 @@ export async function commitSave(context: SaveContext, save: PendingSave): Promi
   }
   const state = await settleEntry();
   if (state !== 'edited') {
-    throw new AppError('IO_FAILED', `${save.targetUri} is ${state} after the save, expected edited`);
+    throw new AppError(
+      'IO_FAILED',
+      `${save.targetUri} is ${state} after the save, expected edited`,
+    );
   }
 }
 

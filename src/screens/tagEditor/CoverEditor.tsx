@@ -45,7 +45,14 @@ function CoverPreview({ track, cover }: Pick<CoverEditorProps, 'track' | 'cover'
   );
 }
 
-export function CoverEditor({ track, cover, drafts, query, isDisabled, onChange }: CoverEditorProps) {
+export function CoverEditor({
+  track,
+  cover,
+  drafts,
+  query,
+  isDisabled,
+  onChange,
+}: CoverEditorProps) {
   const { showError } = useToasts();
   const [isPicking, setIsPicking] = useState(false);
   const [isSearchOpen, setIsSearchOpen] = useState(false);

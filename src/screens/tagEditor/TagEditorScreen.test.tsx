@@ -20,7 +20,8 @@ async function openEditor(audio = AUDIO) {
   await screen.findByLabelText('Comments');
 }
 
-const typeText = (label, text) => fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
+const typeText = (label, text) =>
+  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
 const getSentChanges = () => services.audioEngine.getCalls('writeTags').map((call) => call[1]);
 const readFile = () => readFakeAudio(services.disk, file.uri);
 const listCachePaths = () => services.disk.listPaths().filter((path) => path.includes('/cache/'));

@@ -33,8 +33,7 @@ function TagEditor({ track }: { track: Track }) {
   const [cover, setCover] = useState<CoverChoice>('unchanged');
   const coverDrafts = useCoverDrafts(track.id);
   const changes = { ...getEditedTexts(initialTexts, texts), ...getCoverChanges(cover) };
-  const { hasChanges, status, errorMessage, saveChanges } = useTagSave(track, changes);
-  const isSaving = status !== 'idle';
+  const { hasChanges, isSaving, isWaiting, errorMessage, saveChanges } = useTagSave(track, changes);
 
   return (
     <>
@@ -56,7 +55,7 @@ function TagEditor({ track }: { track: Track }) {
         isEditable={!isSaving}
         onChangeText={(field, text) => setTexts((latest) => ({ ...latest, [field]: text }))}
         notice={
-          status === 'waiting' ? (
+          isWaiting ? (
             <Notice message="Your changes will be saved as soon as this track’s export has finished." />
           ) : (
             errorMessage && <Notice isError message={errorMessage} />
@@ -87,7 +86,11 @@ export function TagEditorScreen({ route }: ScreenProps<'TagEditor'>) {
       ) : (
         <>
           <ScreenHeader title={TITLE} />
-          <EmptyState icon={FileX} title="Track removed" message="It’s no longer in your library." />
+          <EmptyState
+            icon={FileX}
+            title="Track removed"
+            message="It’s no longer in your library."
+          />
         </>
       )}
     </Screen>

@@ -44,7 +44,10 @@ export function TagForm(props: TagFormProps) {
       <ScreenContent {...scrollProps}>
         {header}
         {TAG_FIELDS.map((field, index) => (
-          <View key={field} onLayout={({ nativeEvent }) => setFieldLayout(field, nativeEvent.layout)}>
+          <View
+            key={field}
+            onLayout={({ nativeEvent }) => setFieldLayout(field, nativeEvent.layout)}
+          >
             <TextField
               {...(field === 'comment'
                 ? { multiline: true, style: styles.comment }

@@ -1,15 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useConfirm } from '@/components/ui/ConfirmationProvider';
 import { getErrorCodeMessage, getErrorMessage } from '@/domain/errorMessages';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
+import { isJobActive } from '@/domain/exportJob';
 import type { Track } from '@/domain/track';
 import { useStores } from '@/hooks/useStores';
 import { useToasts } from '@/hooks/useToasts';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import type { TagChanges } from '@/services/audioEngine/audioEngine';
-import { hasActiveJob } from '@/stores/exportStore';
 
 /** The failures after which an edited copy is offered, with the cause that the offer names. */
 const COPY_OFFER_CAUSES: Partial<Record<ErrorCode, string>> = {
@@ -28,33 +29,36 @@ export function useTagSave(track: Track, changes: TagChanges) {
   const { tags, exports } = useStores();
   const confirm = useConfirm();
   const { showToast, showError } = useToasts();
-  const [status, setStatus] = useState<'idle' | 'waiting' | 'saving'>('idle');
+  const [isSaving, setIsSaving] = useState(false);
+  const isExporting = useStore(exports, ({ jobs }) =>
+    jobs.some((job) => job.trackId === track.id && isJobActive(job)),
+  );
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  // Set at once, unlike `status`, so that a second tap in the same frame sees it.
+  // Set at once, unlike `isSaving`, so that a second tap in the same frame sees it.
   const activeSave = useRef<AbortController | null>(null);
   const hasChanges = Object.keys(changes).length > 0;
   const closeScreen = useUnsavedChangesGuard(
     hasChanges,
-    status === 'saving'
+    isSaving && !isExporting
       ? 'Your changes are being saved. If that fails after you leave, they will be lost.'
       : 'Your edits will be lost. The file stays as it is.',
   );
 
   useEffect(() => () => activeSave.current?.abort(), []);
 
-  async function runWithStatus<Result>(save: () => Promise<Result>): Promise<Result> {
-    setStatus(hasActiveJob(exports.getState(), track.id) ? 'waiting' : 'saving');
+  async function runWhileBusy<Result>(save: () => Promise<Result>): Promise<Result> {
+    setIsSaving(true);
     try {
       return await save();
     } finally {
-      setStatus('idle');
+      setIsSaving(false);
     }
   }
 
   /** Resolves to the message that reports the result, or to null when the user declines a copy. */
   async function saveOrOfferCopy(signal: AbortSignal): Promise<string | null> {
     try {
-      await runWithStatus(() => tags.saveTags(track.id, changes, signal));
+      await runWhileBusy(() => tags.saveTags(track.id, changes, signal));
       return 'Tags saved';
     } catch (error) {
       const cause = COPY_OFFER_CAUSES[getErrorCode(error)];
@@ -62,11 +66,13 @@ export function useTagSave(track: Track, changes: TagChanges) {
         throw error;
       }
       const message = `${cause} ${COPY_OFFER}`;
-      if (!(await confirm({ title: 'Save an edited copy?', message, confirmLabel: 'Save a copy' }))) {
+      if (
+        !(await confirm({ title: 'Save an edited copy?', message, confirmLabel: 'Save a copy' }))
+      ) {
         return null;
       }
     }
-    const { hasTags } = await runWithStatus(() => tags.saveEditedCopy(track.id, changes, signal));
+    const { hasTags } = await runWhileBusy(() => tags.saveEditedCopy(track.id, changes, signal));
     return hasTags ? 'Saved as an edited copy' : 'Saved. Other apps won’t see these changes.';
   }
 
@@ -98,5 +104,5 @@ export function useTagSave(track: Track, changes: TagChanges) {
     activeSave.current = null;
   }
 
-  return { hasChanges, status, errorMessage, saveChanges };
+  return { hasChanges, isSaving, isWaiting: isSaving && isExporting, errorMessage, saveChanges };
 }

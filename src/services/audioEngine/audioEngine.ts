@@ -116,7 +116,7 @@ export interface AudioEngine {
   loadTrack(track: PlaybackTrack, positionMs: number): Promise<void>;
   /** Sets the track that follows the current one without a gap. */
   setNextTrack(track: PlaybackTrack | null): Promise<void>;
-  /** Continues a loaded track from a byte-identical file; resolves when the old file is closed. */
+  /** Continues a loaded track from a file with the same audio; resolves when the old one is closed. */
   replaceTrackSource(playbackId: number, source: FileSource): Promise<void>;
   unloadTrack(): void;
   startPlayback(): void;
@@ -154,6 +154,12 @@ export interface AudioEngine {
   getFileChecksum(source: FileSource): Promise<string>;
   /** Replaces the content of `destination` with that of `source`, and flushes it to storage. */
   copyFile(source: FileSource, destination: FileSource): Promise<void>;
+  /** True when `source` holds only what interrupted copies of the two files over it can leave. */
+  isPartialOverwrite(
+    source: FileSource,
+    originalPath: string,
+    replacementPath: string,
+  ): Promise<boolean>;
 
   /** Resolves to one peak (0 to 255) per bucket, and reports them progressively meanwhile. */
   getWaveform(requestId: number, source: FileSource, bucketDurationMs: number): Promise<number[]>;

@@ -28,7 +28,10 @@ const WRITE_METHODS = [
   'executeBatch',
 ];
 
-function observeWrites<Service extends object>(service: Service, onStep: (step: WriteStep) => void) {
+function observeWrites<Service extends object>(
+  service: Service,
+  onStep: (step: WriteStep) => void,
+) {
   const observedMethods = Object.entries(service)
     .filter(([method]) => WRITE_METHODS.includes(method))
     .map(([method, callMethod]) => [

@@ -16,7 +16,11 @@ const BUILD_TIMEOUT_MS = 900_000;
 const KILL_TIMEOUT_MS = 300_000;
 const MODES = ['rename', 'overwrite', 'copy'];
 const FORMATS = ['mp3', 'm4a', 'aac', 'flac', 'wav', 'aiff', 'ogg', 'opus'];
-const AUDIO_OPTIONS = { durationMs: 1500, sampleRate: 48_000, tags: { artist: 'Old', album: 'Kept' } };
+const AUDIO_OPTIONS = {
+  durationMs: 1500,
+  sampleRate: 48_000,
+  tags: { artist: 'Old', album: 'Kept' },
+};
 
 let engine, rootDirectory, changes, mp3Path;
 
@@ -63,11 +67,14 @@ async function recoverVersion({ launchApp, filePath, directory }, { original, ed
   const content = fs.readFileSync(stores.trackFiles.getAppPath(track.uri) ?? filePath);
   const isEdited = content.equals(edited);
   expect(isEdited || content.equals(original)).toBe(true);
-  expect([track.artist, track.coverUri !== null]).toEqual(isEdited ? ['AC/DC', true] : ['Old', false]);
+  expect([track.artist, track.coverUri !== null]).toEqual(
+    isEdited ? ['AC/DC', true] : ['Old', false],
+  );
 
   // The edited file of an interrupted save stays for one launch, as the offer of a copy.
   await launchApp();
-  const listNames = async (name) => stores.services.fileSystem.listFiles(path.join(directory, name));
+  const listNames = async (name) =>
+    stores.services.fileSystem.listFiles(path.join(directory, name));
   expect(await listNames('documents/tag-saves')).toEqual([]);
   expect(await listNames('documents/tracks')).toHaveLength(track.uri.startsWith('app:') ? 1 : 0);
   expect(await listNames('music')).toHaveLength(1);
@@ -84,7 +91,10 @@ function killSave({ directory, mode }, stepIndex) {
 async function killDuringOverwrite(fixturePath = mp3Path) {
   const { steps } = await recordSave('overwrite');
   const app = await installApp('overwrite', fixturePath);
-  killSave(app, steps.findLastIndex(({ method }) => method === 'copyFile'));
+  killSave(
+    app,
+    steps.findLastIndex(({ method }) => method === 'copyFile'),
+  );
   return app;
 }
 
@@ -161,7 +171,10 @@ describe('recoverSaves', () => {
 
   it('keeps a replacement of the same size and header', async () => {
     const createWav = (name, frequencyHz) =>
-      createAudioFile(path.join(rootDirectory, name), { ...AUDIO_OPTIONS, frequenciesHz: [frequencyHz] });
+      createAudioFile(path.join(rootDirectory, name), {
+        ...AUDIO_OPTIONS,
+        frequenciesHz: [frequencyHz],
+      });
     const { filePath, launchApp } = await killDuringOverwrite(await createWav('low.wav', 440));
     const replacement = fs.readFileSync(await createWav('high.wav', 880));
     fs.writeFileSync(filePath, replacement);

@@ -40,7 +40,12 @@ export function CoverResults({ query, drafts, onChoose, onClose, onRetry }: Cove
 
   if (state.status === 'loading') {
     return (
-      <View accessible role="progressbar" aria-label="Searching" style={[styles.grid, styles.clipped]}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Searching"
+        style={[styles.grid, styles.clipped]}
+      >
         {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
           <SkeletonTile key={index} opacity={1 - index / (SKELETON_TILE_COUNT + 1)} />
         ))}

@@ -62,7 +62,10 @@ function CoverSearch({ initialQuery, ...actions }: CoverSearchProps) {
   );
 }
 
-export function CoverSearchSheet({ isOpen, ...searchProps }: CoverSearchProps & { isOpen: boolean }) {
+export function CoverSearchSheet({
+  isOpen,
+  ...searchProps
+}: CoverSearchProps & { isOpen: boolean }) {
   return (
     <Sheet isTall title="Find a cover" isOpen={isOpen} onClose={searchProps.onClose}>
       <CoverSearch {...searchProps} />
