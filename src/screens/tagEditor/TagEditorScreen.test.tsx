@@ -27,9 +27,16 @@ const readFile = () => readFakeAudio(services.disk, file.uri);
 const listCachePaths = () => services.disk.listPaths().filter((path) => path.includes('/cache/'));
 const waitUntilClosed = () => waitFor(() => expect(screen.queryByLabelText('Comments')).toBeNull());
 
+/** Does not wait for the save, which may be held or may be waiting for an answer. */
+function pressSave() {
+  return runAndFlush(() => {
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  });
+}
+
 async function saveArtist() {
   typeText('Artist', 'Harbor Lights');
-  await pressControl('Save');
+  await pressSave();
 }
 
 async function pickGalleryImage() {
@@ -78,7 +85,7 @@ describe('TagEditorScreen', () => {
   it('saves a gallery image and deletes its temporary files', async () => {
     await openEditor();
     await pickGalleryImage();
-    await pressControl('Save');
+    await pressSave();
     await waitUntilClosed();
     expect(readFile().cover).toBe('gallery image');
     await waitFor(() => expect(listCachePaths()).toEqual([]));
@@ -88,7 +95,7 @@ describe('TagEditorScreen', () => {
     await openEditor();
     await pickGalleryImage();
     const releaseCall = services.audioEngine.holdNextCall('writeTags');
-    await pressControl('Save');
+    await pressSave();
     await pressControl('Back');
     await pressControl('Discard');
     await waitUntilClosed();
@@ -106,7 +113,7 @@ describe('TagEditorScreen', () => {
   it('removes the cover', async () => {
     await openEditor();
     await pressControl('Remove cover');
-    await pressControl('Save');
+    await pressSave();
     expect(readFile().cover).toBeNull();
   });
 
@@ -169,7 +176,7 @@ describe('CoverSearchSheet', () => {
     await openEditor();
     await pressControl('Find online');
     await pressControl('Cover 2 of 3');
-    await pressControl('Save');
+    await pressSave();
     expect(readFile().cover).toBe(services.coverSource.results[1]);
     await waitFor(() => expect(listCachePaths()).toEqual([]));
   });
