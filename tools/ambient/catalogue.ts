@@ -1,26 +1,10 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-export const CATEGORIES = [
-  'nature',
-  'human',
-  'animal',
-  'objects',
-  'events',
-  'whiteNoise',
-  'asmr',
-] as const;
+import { AMBIENT_CATEGORIES, type AmbientCategory, type AmbientSound } from '@/domain/ambientSound';
 
-export type Category = (typeof CATEGORIES)[number];
-
-export interface CatalogueEntry {
-  id: string;
-  category: Category;
-  name: string;
-  remoteKey: string;
-  sizeBytes: number;
-  durationMs: number;
-  isBundled: boolean;
-}
+export const CATEGORIES = AMBIENT_CATEGORIES;
+export type Category = AmbientCategory;
+export type CatalogueEntry = AmbientSound;
 
 export function getRemoteKey(id: string): string {
   return `${id}.opus`;

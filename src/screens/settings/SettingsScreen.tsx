@@ -19,6 +19,7 @@ import { CROSSFADE_RANGE_MS } from '@/domain/settings';
 import { useStores } from '@/hooks/useStores';
 import { useToasts } from '@/hooks/useToasts';
 import type { ScreenProps } from '@/navigation/routes';
+import { ExportsSettingsRow } from '@/screens/export/ExportsSettingsRow';
 
 import { version } from '../../../package.json';
 import { AmbientCacheCard } from './AmbientCacheCard';
@@ -120,6 +121,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         </Section>
         <Section label="Storage">
           <AmbientCacheCard />
+          <Card>
+            <ExportsSettingsRow />
+          </Card>
         </Section>
         <Section label="About">
           <AboutCard onOpenLicenses={() => navigation.navigate('Licenses')} />

@@ -15,6 +15,12 @@ async function addSounds(page: Page, category: string, names: string[]) {
   }
 }
 
+/** The toast moves to another host when a sheet closes, so the sheet must be gone first. */
+async function waitUntilToastHidden(page: Page) {
+  await expect(page.getByRole('button', { name: 'Dismiss' })).toBeHidden();
+  await expect(page.getByRole('status')).toBeHidden();
+}
+
 test('mixer states', async ({ app, page, capture }) => {
   await pressButton(page, 'Ambient Mixer');
   await capture('empty');
@@ -48,6 +54,7 @@ test('full mix', async ({ page, capture }) => {
   await capture('layer-limit');
 
   await pressButton(page, 'Back');
+  await waitUntilToastHidden(page);
   await capture('mini-player');
 });
 
@@ -78,7 +85,7 @@ test('sleep timer', async ({ page, capture }) => {
 
   await page.getByLabel('Minutes').fill('95');
   await pressButton(page, 'Start timer');
-  await expect(page.getByRole('status')).toBeHidden();
+  await waitUntilToastHidden(page);
   await capture('timer-running');
 });
 
@@ -91,7 +98,7 @@ test('mix under a track', async ({ app, page, capture }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Sleep timer');
   await page.getByRole('radio', { name: '30 minutes' }).click();
-  await expect(page.getByRole('status')).toBeHidden();
+  await waitUntilToastHidden(page);
   await capture('now-playing');
 
   await pressButton(page, /^Sleep timer/);
@@ -99,5 +106,6 @@ test('mix under a track', async ({ app, page, capture }) => {
 
   await page.getByRole('radio', { name: /^End of track/ }).click();
   await pressButton(page, 'Close Now Playing');
+  await waitUntilToastHidden(page);
   await capture('mini-player-with-track');
 });
