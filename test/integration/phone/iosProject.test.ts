@@ -67,6 +67,15 @@ describe('Info.plist', () => {
     expect(infoPlist.UIAppFonts).toEqual(fontPaths.map((entry) => path.basename(entry)));
   });
 
+  it('names a scene delegate that the app defines', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+
+    const className = UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+
+    expect(readText(`ios/Undertone/${className}.swift`)).toContain(`class ${className}:`);
+  });
+
   it('declares background audio', () => {
     expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
   });
