@@ -4,6 +4,9 @@ export type DirectoryEntry = {
   uri: string;
   name: string;
   isDirectory: boolean;
+  sizeBytes: number;
+  /** Unix time; 0 when the provider reports none. */
+  modifiedAtMs: number;
 };
 
 /**
@@ -13,9 +16,14 @@ export type DirectoryEntry = {
 export interface Spec extends TurboModule {
   /** Lists the direct children of a picked directory or of a directory below it. */
   listDirectory(uri: string): Promise<DirectoryEntry[]>;
-  /** Resolves to a file descriptor that the caller owns. Never truncates. */
+  /**
+   * Resolves to a seekable file descriptor that the caller owns. Never truncates. A file that its
+   * provider only streams is read through a temporary copy.
+   */
   openFile(uri: string, isWritable: boolean): Promise<number>;
   hasFile(uri: string): Promise<boolean>;
+  /** Resolves to true when the provider supplies a pipe in place of a file; never on iOS. */
+  isStreamOnly(uri: string): Promise<boolean>;
   readBase64(uri: string, maxByteCount: number): Promise<string>;
   /** Resolves to false when the location has no atomic rename, which is always so on Android. */
   replaceFile(uri: string, replacementPath: string): Promise<boolean>;

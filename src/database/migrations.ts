@@ -36,6 +36,7 @@ export const MIGRATIONS: string[][] = [
       bitsPerSample INTEGER,
       sizeBytes INTEGER NOT NULL,
       audioFingerprint TEXT NOT NULL,
+      versionKey TEXT,
       addedAt INTEGER NOT NULL,
       activeEffectId TEXT REFERENCES effects (id) ON DELETE SET NULL,
       balanceL REAL NOT NULL,

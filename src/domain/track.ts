@@ -17,6 +17,8 @@ export interface Track {
   sizeBytes: number;
   /** Identifies the audio content; tag edits and moves do not change it. */
   audioFingerprint: string;
+  /** The `PickedFile.versionKey` of the file when it was last imported from a directory. */
+  versionKey: string | null;
   addedAt: number;
   activeEffectId: string | null;
   /** Gain of each ear, 0 to 1. */

@@ -136,6 +136,32 @@ describe('pickAndImport with a directory', () => {
     expect([null, reference.coverUri]).not.toContain(getCover('Bare'));
   });
 
+  it('does not read a file again while its versionKey is unchanged', async () => {
+    const file = { ...mediaFiles.addAudioFile('a.mp3'), versionKey: '1' };
+    await importDirectory(app, [file]);
+    const restartedApp = await restartStores(app);
+    const readTags = jest.spyOn(restartedApp.services.audioEngine, 'readTags').mockClear();
+
+    expect(await importDirectory(restartedApp, [file])).toMatchObject({ duplicateCount: 1 });
+    expect(readTags).not.toHaveBeenCalled();
+  });
+
+  it('reads a file again when its versionKey has changed', async () => {
+    await importDirectory(app, [{ ...mediaFiles.addAudioFile('a.mp3'), versionKey: '1' }]);
+    const file = mediaFiles.addAudioFile('a.mp3', { title: 'New', audioFingerprint: 'new' });
+
+    await importDirectory(app, [{ ...file, versionKey: '2' }]);
+    expect(getTracks(app)).toMatchObject([{ title: 'New', versionKey: '2' }]);
+  });
+
+  it('restores a missing track whose versionKey is unchanged', async () => {
+    const file = { ...mediaFiles.addAudioFile('a.mp3'), versionKey: '1' };
+    await importDirectory(app, [file]);
+    await app.stores.library.getState().updateTrack(getTracks(app)[0].id, { isMissing: true });
+
+    expect(await importDirectory(app, [file])).toMatchObject({ restoredCount: 1 });
+  });
+
   it('adds only the new files the second time', async () => {
     const firstFile = mediaFiles.addAudioFile('One.mp3');
     await importDirectory(app, [firstFile]);

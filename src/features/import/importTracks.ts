@@ -45,6 +45,9 @@ export async function importTracks(
   const result: ImportResult = { addedCount: 0, restoredCount: 0, duplicateCount: 0, failures: [] };
   const reader: CandidateReader = { services, trackFiles, reportFailure };
   const tracksByUri = new Map(target.existingTracks.map((track) => [track.uri, track]));
+  const tracksByVersionKey = new Map(
+    target.existingTracks.map((track) => [track.versionKey, track]),
+  );
   const tracksByFingerprint = new Map<string, Track[]>();
   const addedAt = Date.now();
 
@@ -57,6 +60,17 @@ export async function importTracks(
     const otherVersions = otherTracks.filter(({ id }) => id !== track.id);
     tracksByFingerprint.set(track.audioFingerprint, [...otherVersions, track]);
     tracksByUri.set(track.uri, track);
+  }
+
+  /** Resolves to null, without reading it, for a file that is unchanged since its import. */
+  async function readChangedCandidate(candidate: ImportCandidate) {
+    const { versionKey } = candidate.file;
+    const track = versionKey === undefined ? undefined : tracksByVersionKey.get(versionKey);
+    if (track && !track.isMissing && (await trackFiles.hasFile(track.uri))) {
+      result.duplicateCount += 1;
+      return null;
+    }
+    return readCandidate(reader, candidate);
   }
 
   // URIs cannot identify a file: bookmarks and copies differ each time that it is picked.
@@ -86,7 +100,10 @@ export async function importTracks(
       return null;
     }
     const uri = await retainFile(file.uri, metadata.fileFormat);
-    const fileFields = getFileFields(uri, file.name, metadata);
+    const fileFields = {
+      ...getFileFields(uri, file.name, metadata),
+      versionKey: file.versionKey ?? null,
+    };
     const knownTrack = tracksByUri.get(uri) ?? match?.track;
     if (!knownTrack) {
       const track = createTrack(fileFields, addedAt);
@@ -119,7 +136,7 @@ export async function importTracks(
   const limitReads = pLimit(READ_CONCURRENCY);
   const reads = candidates.map((candidate) => ({
     file: candidate.file,
-    pendingMetadata: limitReads(() => readCandidate(reader, candidate)),
+    pendingMetadata: limitReads(() => readChangedCandidate(candidate)),
   }));
 
   for (let startIndex = 0; startIndex < reads.length; startIndex += BATCH_SIZE) {

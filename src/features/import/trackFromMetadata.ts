@@ -4,7 +4,10 @@ import type { Track } from '@/domain/track';
 import { createTrackKeys } from '@/domain/trackSearch';
 import type { TrackMetadata } from '@/services/audioEngine/audioEngine';
 
-type FileFields = Omit<Track, 'id' | 'addedAt' | 'activeEffectId' | 'balanceL' | 'balanceR'>;
+type FileFields = Omit<
+  Track,
+  'id' | 'versionKey' | 'addedAt' | 'activeEffectId' | 'balanceL' | 'balanceR'
+>;
 
 /** Returns the fields of a track that describe its file, as opposed to the user's settings. */
 export function getFileFields(uri: string, fileName: string, metadata: TrackMetadata): FileFields {
@@ -30,6 +33,9 @@ export function getFileFields(uri: string, fileName: string, metadata: TrackMeta
   };
 }
 
-export function createTrack(fileFields: FileFields, addedAt: number): Track {
+export function createTrack(
+  fileFields: FileFields & Pick<Track, 'versionKey'>,
+  addedAt: number,
+): Track {
   return { id: createId(), ...fileFields, addedAt, activeEffectId: null, balanceL: 1, balanceR: 1 };
 }

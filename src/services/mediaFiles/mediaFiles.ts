@@ -2,6 +2,8 @@ export interface PickedFile {
   /** Readable until the app exits; `retainFile` gives a reference that outlives it. */
   uri: string;
   name: string;
+  /** Stays equal while the file is neither changed nor moved. Absent when that cannot be told. */
+  versionKey?: string;
 }
 
 export interface PickedDirectoryFile extends PickedFile {
@@ -21,8 +23,11 @@ export interface MediaFiles {
    * provide one, in which case the caller keeps a copy of the file.
    */
   retainFile(uri: string): Promise<string | null>;
-  /** Gives up the access that `retainFile` obtained. Never deletes the file. */
-  releaseFile(uri: string): Promise<void>;
+  /**
+   * Gives up the access that `retainFile` obtained. Never deletes the file. Access that covers a
+   * whole directory is given up only when `remainingUris` is passed and has no file below it.
+   */
+  releaseFile(uri: string, remainingUris?: string[]): Promise<void>;
   /**
    * Resolves to a file descriptor for the engine. 'write' does not truncate. Rejects with
    * FILE_NOT_FOUND (also for revoked access) or FILE_READ_ONLY.

@@ -14,6 +14,7 @@ function installAndroid(apiLevel = 36, grantLimit = 512) {
   const grantUris = new Set();
   Object.assign(NativeMediaFiles, {
     getPermanentUri: async () => null,
+    isStreamOnly: async () => false,
     listPersistedGrants: async () => [...grantUris],
     releaseGrant: async (uri) => grantUris.delete(uri),
     async persistGrant(uri) {
@@ -99,8 +100,16 @@ describe('retainFile', () => {
     await expect(createPhoneFileGrants().retainFile(FILE_URI)).resolves.toBeNull();
   });
 
+  it('resolves to null for a file that its provider only streams', async () => {
+    installAndroid();
+    NativeMediaFiles.isStreamOnly = async () => true;
+
+    await expect(createPhoneFileGrants().retainFile(FILE_URI)).resolves.toBeNull();
+  });
+
   it('resolves to a bookmark on iOS', async () => {
     setPlatform('ios');
+    NativeMediaFiles.isStreamOnly = async () => false;
     NativeMediaFiles.getPermanentUri = async () => 'bookmark:Ym9vaw==';
 
     await expect(createPhoneFileGrants().retainFile('file:///a.mp3')).resolves.toBe(
@@ -120,7 +129,37 @@ describe('releaseFile', () => {
     await expect(grants.retainFile(FILE_URI)).resolves.toBe(FILE_URI);
   });
 
-  it('keeps a directory grant, which other files share', async () => {
+  it('releases a directory grant with its last file', async () => {
+    const grantUris = installAndroid();
+    const grants = createPhoneFileGrants();
+    const uri = await grants.retainFile(`${TREE_URI}/document/a`);
+
+    await grants.releaseFile(uri, [MEDIA_URI, `${TREE_URI}2/document/b`]);
+
+    expect([...grantUris]).toEqual([]);
+  });
+
+  it('keeps a directory grant that a remaining file needs', async () => {
+    const grantUris = installAndroid();
+    const grants = createPhoneFileGrants();
+    const uri = await grants.retainFile(`${TREE_URI}/document/a`);
+
+    await grants.releaseFile(uri, [`${TREE_URI}/document/b`]);
+
+    expect([...grantUris]).toEqual([TREE_URI]);
+  });
+
+  it('keeps a directory grant that a running import needs', async () => {
+    const grantUris = installAndroid();
+    const grants = createPhoneFileGrants();
+    const [uri] = await retainFiles(grants, 2, `${TREE_URI}/document/song`);
+
+    await grants.releaseFile(uri, []);
+
+    expect([...grantUris]).toEqual([TREE_URI]);
+  });
+
+  it('keeps a directory grant when remainingUris is omitted', async () => {
     const grantUris = installAndroid();
     const grants = createPhoneFileGrants();
     const uri = await grants.retainFile(`${TREE_URI}/document/a`);

@@ -14,10 +14,16 @@ function getSystemGrantLimit(): number {
   return Number(Platform.Version) >= 30 ? 512 : 128;
 }
 
+function getTreeUri(uri: string): string | undefined {
+  return TREE_URI_PATTERN.exec(uri)?.[0];
+}
+
 export function createPhoneFileGrants(): Pick<MediaFiles, 'retainFile' | 'releaseFile'> {
   // Concurrent calls would each see the same free slot.
   const runExclusively = pLimit(1);
   let cachedGrantUris: Set<string> | null = null;
+  // Includes the files of a running import, which the library does not list yet.
+  const retainedTreeFileUris = new Set<string>();
 
   async function getGrantUris(): Promise<Set<string>> {
     cachedGrantUris ??= new Set(await NativeMediaFiles.listPersistedGrants());
@@ -36,8 +42,13 @@ export function createPhoneFileGrants(): Pick<MediaFiles, 'retainFile' | 'releas
   }
 
   async function retainFile(uri: string): Promise<string | null> {
-    const treeUri = TREE_URI_PATTERN.exec(uri)?.[0];
+    // Such a file would be transferred in full each time that it is opened.
+    if (await NativeMediaFiles.isStreamOnly(uri)) {
+      return null;
+    }
+    const treeUri = getTreeUri(uri);
     if (treeUri && (await persistGrant(treeUri, getSystemGrantLimit()))) {
+      retainedTreeFileUris.add(uri);
       return uri;
     }
     const permanentUri = await NativeMediaFiles.getPermanentUri(uri);
@@ -48,8 +59,7 @@ export function createPhoneFileGrants(): Pick<MediaFiles, 'retainFile' | 'releas
     return (await persistGrant(uri, maxGrantCount)) ? uri : null;
   }
 
-  /** A directory grant is never released, since other tracks may depend on it. */
-  async function releaseFile(uri: string): Promise<void> {
+  async function releaseGrant(uri: string): Promise<void> {
     const grantUris = await getGrantUris();
     if (grantUris.has(uri)) {
       await NativeMediaFiles.releaseGrant(uri);
@@ -57,8 +67,21 @@ export function createPhoneFileGrants(): Pick<MediaFiles, 'retainFile' | 'releas
     }
   }
 
+  async function releaseFile(uri: string, remainingUris?: string[]): Promise<void> {
+    const treeUri = getTreeUri(uri);
+    if (!treeUri) {
+      return releaseGrant(uri);
+    }
+    retainedTreeFileUris.delete(uri);
+    const isBelowTree = (otherUri: string) => getTreeUri(otherUri) === treeUri;
+    if (remainingUris && ![...remainingUris, ...retainedTreeFileUris].some(isBelowTree)) {
+      await releaseGrant(treeUri);
+    }
+  }
+
   return {
     retainFile: (uri) => runExclusively(retainFile, uri).catch(throwFileError),
-    releaseFile: (uri) => runExclusively(releaseFile, uri).catch(throwFileError),
+    releaseFile: (uri, remainingUris) =>
+      runExclusively(releaseFile, uri, remainingUris).catch(throwFileError),
   };
 }

@@ -24,6 +24,8 @@ function setPickedTree(namesByDirectory) {
       uri: uri + name,
       name: name.replace('/', ''),
       isDirectory: name.endsWith('/'),
+      sizeBytes: 1,
+      modifiedAtMs: 0,
     })),
   );
 }
@@ -82,6 +84,27 @@ describe('pickDirectory', () => {
       { uri: '/a.mp3', name: 'a.mp3', directoryPath: '' },
       { uri: '/Live/CD1/b.lrc', name: 'b.lrc', directoryPath: 'Live/CD1' },
     ]);
+  });
+
+  it.each([{ uri: '/b.mp3' }, { sizeBytes: 2 }, { modifiedAtMs: 2000 }])(
+    'gives a file another versionKey after the change %j',
+    async (change) => {
+      const entry = { uri: '/a.mp3', name: 'a.mp3', sizeBytes: 1, modifiedAtMs: 1000 };
+      pickDirectory.mockResolvedValue({ uri: '/' });
+      NativeMediaFiles.listDirectory.mockResolvedValue([entry, { ...entry, ...change }]);
+
+      const [file, changedFile] = await mediaFiles.pickDirectory();
+
+      expect(changedFile.versionKey).not.toBe(file.versionKey);
+    },
+  );
+
+  it('gives no versionKey to a file without a modification time', async () => {
+    setPickedTree({ '/': ['a.mp3'] });
+
+    const [file] = await mediaFiles.pickDirectory();
+
+    expect(file.versionKey).toBeUndefined();
   });
 
   it('leaves out hidden files and directories', async () => {

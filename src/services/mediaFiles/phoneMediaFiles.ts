@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { pick, pickDirectory } from '@react-native-documents/picker';
 import { AppError } from '@/domain/errors';
-import NativeMediaFiles from '../../../specs/NativeMediaFiles';
+import NativeMediaFiles, { type DirectoryEntry } from '../../../specs/NativeMediaFiles';
 import { catchPickerCancellation, hasNativeCode, throwFileError } from '../phoneErrors';
 import type { MediaFiles, PickedDirectoryFile, PickedFile } from './mediaFiles';
 import { createPhoneFileGrants } from './phoneFileGrants';
@@ -32,6 +32,10 @@ function getLastSegment(uri: string): string {
   return decodeURIComponent(uri).replace(/^.*\//, '');
 }
 
+function getVersionKey({ uri, sizeBytes, modifiedAtMs }: DirectoryEntry): string | undefined {
+  return modifiedAtMs === 0 ? undefined : `${uri} ${sizeBytes} ${modifiedAtMs}`;
+}
+
 async function listTree(uri: string, directoryPath: string): Promise<PickedDirectoryFile[]> {
   const entries = await NativeMediaFiles.listDirectory(uri);
   const fileGroups: PickedDirectoryFile[][] = [];
@@ -41,7 +45,7 @@ async function listTree(uri: string, directoryPath: string): Promise<PickedDirec
     fileGroups.push(
       entry.isDirectory
         ? await listTree(entry.uri, entryPath)
-        : [{ uri: entry.uri, name: entry.name, directoryPath }],
+        : [{ uri: entry.uri, name: entry.name, versionKey: getVersionKey(entry), directoryPath }],
     );
   }
   return fileGroups.flat();
