@@ -101,18 +101,16 @@ test('deleting an effect resets its track to "None", audibly', async ({ app, pag
   await expect(page.getByRole('radio', { name: 'Bright' })).toBeHidden();
 });
 
-test('a skip in a VBR MP3 jumps from 1:00 to 1:30 and leaves the file', async ({ app, page }) => {
+test('a skip in a VBR MP3 jumps from 1:00 to 1:30 and changes no byte', async ({ app, page }) => {
   // The sweep raises the bitrate of the first 40 s; the later tones identify the position.
-  function getFrequencyHz(time) {
-    const tones = [
-      [40, 200 * time],
-      [60, 440],
-      [90, 660],
-      [91, 880],
-      [180, 1100],
-    ];
-    return tones.find(([endTime]) => time < endTime)[1];
-  }
+  const tones = [
+    { endTime: 60, frequencyHz: 440 },
+    { endTime: 90, frequencyHz: 660 },
+    { endTime: 91, frequencyHz: 880 },
+    { endTime: 180, frequencyHz: 1100 },
+  ];
+  const getFrequencyHz = (time) =>
+    time < 40 ? 200 * time : tones.find(({ endTime }) => time < endTime).frequencyHz;
   const filePath = await app.createAudioFile('Tone.mp3', {
     durationMs: 180_000,
     getSample: (time) => 0.5 * Math.sin(2 * Math.PI * getFrequencyHz(time) * time),
