@@ -40,7 +40,8 @@ export async function findTrack(context: SaveContext, trackId: string) {
 
 /** Releases a file that no track points at, as after a removal during the save. */
 export async function releaseUnusedFile(context: SaveContext, uri: string): Promise<void> {
-  if (!(await context.getTracks()).some((track) => track.uri === uri)) {
-    await context.trackFiles.releaseFile(uri);
+  const trackUris = (await context.getTracks()).map((track) => track.uri);
+  if (!trackUris.includes(uri)) {
+    await context.trackFiles.releaseFile(uri, trackUris);
   }
 }

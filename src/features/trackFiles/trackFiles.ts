@@ -26,9 +26,9 @@ export interface TrackFiles {
   storeCopy(source: FileSource, fileFormat: string): Promise<string>;
   /**
    * Gives up access to a user's file, or deletes the app's own copy. Does nothing for a redirected
-   * file, because restoring it needs that access.
+   * file, because restoring it needs that access. See `MediaFiles.releaseFile` for `remainingUris`.
    */
-  releaseFile(uri: string): Promise<void>;
+  releaseFile(uri: string, remainingUris?: string[]): Promise<void>;
 }
 
 export function isAppUri(uri: string): boolean {
@@ -108,10 +108,13 @@ export function createTrackFiles({
       return uri;
     },
 
-    async releaseFile(uri) {
+    async releaseFile(uri, remainingUris) {
       if (!backupPathsByUri.has(uri)) {
         const path = getAppPath(uri);
-        await (path === null ? mediaFiles.releaseFile(uri) : fileSystem.deleteFile(path));
+        const neededUris = remainingUris && [...remainingUris, ...backupPathsByUri.keys()];
+        await (path === null
+          ? mediaFiles.releaseFile(uri, neededUris)
+          : fileSystem.deleteFile(path));
       }
     },
   };
