@@ -3,8 +3,6 @@ import { buffer } from 'node:stream/consumers';
 import express, { type Express } from 'express';
 
 import { ROUTES } from '../rpc/protocol';
-import { COVER_NAMES, drawCover } from '../samples/covers';
-import { COVER_ROUTE } from './standIns';
 import { storeUpload } from './uploads';
 
 /** Checking Host stops DNS rebinding; checking Origin stops other sites' sockets and uploads. */
@@ -25,10 +23,5 @@ export function createHttpApp(dataDirectory: string): Express {
     response.json(await storeUpload(dataDirectory, String(request.query.name), content));
   });
   app.use(ROUTES.files, express.static(dataDirectory, { dotfiles: 'allow' }));
-  for (const name of COVER_NAMES) {
-    app.get(`${COVER_ROUTE}/${name}`, (_request, response) => {
-      response.type('png').send(drawCover(name));
-    });
-  }
   return app;
 }

@@ -23,8 +23,6 @@ import { COVER_NAMES, drawCover, type CoverName } from '../samples/covers';
 import { getSampleTrackPaths } from '../samples/sampleLibrary';
 import { storeUpload } from './uploads';
 
-export const COVER_ROUTE = '/covers';
-
 export type StandIns = ReturnType<typeof createStandIns>;
 
 /** The stand-ins for the phone and the endpoint. They outlive a launch of the app. */
@@ -51,7 +49,7 @@ export function createStandIns(dataDirectory: string, engineNotice: string | nul
     return Promise.all(uploads);
   }
 
-  const coverUrls = COVER_NAMES.map((name) => `${COVER_ROUTE}/${name}`);
+  const coverUrls = COVER_NAMES.map((name) => `https://endpoint.test/covers/${name}`);
   const services = {
     ambientFetcher: createFakeAmbientFetcher(network, async (remoteKey) =>
       writeDownload(await readFile(await getSoundFile(remoteKey))),

@@ -7,11 +7,19 @@ type Shader = (x: number, y: number) => Color;
 
 const COVER_SIZE = 720;
 
+function mixChannel(from: Color, to: Color, weight: number, shift: number): number {
+  return (
+    Math.round(((from >> shift) & 255) * (1 - weight) + ((to >> shift) & 255) * weight) << shift
+  );
+}
+
 function mixColors(from: Color, to: Color, amount: number): Color {
   const weight = Math.min(Math.max(amount, 0), 1);
-  const mixChannel = (shift: number) =>
-    Math.round(((from >> shift) & 255) * (1 - weight) + ((to >> shift) & 255) * weight) << shift;
-  return mixChannel(16) | mixChannel(8) | mixChannel(0);
+  return (
+    mixChannel(from, to, weight, 16) |
+    mixChannel(from, to, weight, 8) |
+    mixChannel(from, to, weight, 0)
+  );
 }
 
 /** Paints `color` where the signed `distance` is negative, with an antialiased edge. */

@@ -3,7 +3,7 @@ import type { LyricsSearchResult } from '@/services/lyricsSource/lyricsSource';
 
 import { PLAIN_LYRICS, SYNCED_LYRICS } from './sampleLyrics';
 
-export type NetworkMode = 'success' | 'delay' | 'offline' | 'httpError';
+export type NetworkMode = 'success' | 'delay' | 'offline' | 'httpError' | 'notConfigured';
 export type FakeNetwork = ReturnType<typeof createFakeNetwork>;
 
 const DOWNLOAD_STEP_COUNT = 10;
@@ -24,6 +24,9 @@ export function createFakeNetwork() {
       }
       if (network.mode === 'httpError') {
         throw new AppError('NO_CONNECTION', 'The endpoint responded with HTTP status 503');
+      }
+      if (network.mode === 'notConfigured') {
+        throw new AppError('ENDPOINT_NOT_CONFIGURED', 'The endpoint URL is null');
       }
     },
   };
@@ -48,7 +51,10 @@ export function createFakeLyricsSource(network: FakeNetwork) {
   return fake;
 }
 
-/** `createFile` resolves to the path of a temporary file with the image at one of `urls`. */
+/**
+ * Finds `urls` for every album but one with the word "unreleased". `createFile` resolves to the
+ * path of a temporary file with the image at one of them.
+ */
 export function createFakeCoverSource(
   network: FakeNetwork,
   urls: string[],
@@ -61,7 +67,7 @@ export function createFakeCoverSource(
       const { results } = fake;
       fake.queries.push({ artist, album });
       await network.simulateTransfer();
-      return results;
+      return /unreleased/i.test(album) ? [] : results;
     },
     async download(url: string): Promise<string> {
       await network.simulateTransfer();
