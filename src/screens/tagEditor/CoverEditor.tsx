@@ -1,7 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
-import { Image, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, Keyboard, StyleSheet, View } from 'react-native';
 
 import { Cover } from '@/components/Cover';
 import { Button } from '@/components/ui/Button';
@@ -15,8 +15,6 @@ import { CoverSearchSheet, type CoverQuery } from './coverSearch/CoverSearchShee
 export type CoverChoice = 'unchanged' | 'removed' | CoverDraft;
 
 const MAX_COVER_SIZE = 148;
-/** Leaves room for the buttons' labels on a narrow phone. */
-const COVER_WIDTH_FRACTION = 0.38;
 
 interface CoverEditorProps {
   track: Track;
@@ -28,9 +26,7 @@ interface CoverEditorProps {
   onChange(cover: CoverChoice): void;
 }
 
-function CoverPreview({ track, cover }: Pick<CoverEditorProps, 'track' | 'cover'>) {
-  const { width } = useWindowDimensions();
-  const size = Math.min(MAX_COVER_SIZE, Math.round(width * COVER_WIDTH_FRACTION));
+function CoverPreview({ track, cover, size }: { track: Track; cover: CoverChoice; size: number }) {
   if (typeof cover === 'string') {
     const coverUri = cover === 'removed' ? null : track.coverUri;
     return <Cover track={{ id: track.id, coverUri }} size={size} radius={RADII.card} />;
@@ -54,6 +50,7 @@ export function CoverEditor({
   onChange,
 }: CoverEditorProps) {
   const { showError } = useToasts();
+  const [coverSize, setCoverSize] = useState(MAX_COVER_SIZE);
   const [isPicking, setIsPicking] = useState(false);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
@@ -78,7 +75,12 @@ export function CoverEditor({
 
   return (
     <View style={styles.row}>
-      <CoverPreview track={track} cover={cover} />
+      <View
+        style={styles.cover}
+        onLayout={({ nativeEvent }) => setCoverSize(nativeEvent.layout.width)}
+      >
+        <CoverPreview track={track} cover={cover} size={coverSize} />
+      </View>
       <View style={styles.actions}>
         <Button
           label="From gallery"
@@ -117,5 +119,7 @@ export function CoverEditor({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  actions: { flex: 1, gap: 8 },
+  // The cover gives up width, so that the labels fit on a narrow phone with large text.
+  cover: { width: MAX_COVER_SIZE, flexShrink: 1 },
+  actions: { flexGrow: 1, gap: 8 },
 });

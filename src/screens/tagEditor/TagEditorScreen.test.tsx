@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { AppError } from '@/domain/errors';
 import { readFakeAudio } from '@test/fakes/fakeAudioFile';
 import { pressControl, renderApp, runAndFlush } from '@test/support/renderApp';
 import { startStores } from '@test/support/testStores';
@@ -148,6 +147,19 @@ describe('TagEditorScreen', () => {
     expect(screen.getByLabelText('Artist')).toHaveDisplayValue('Harbor Lights');
   });
 
+  it('saves after a running export, and says that it waits', async () => {
+    await openEditor();
+    const [track] = stores.library.getState().tracks;
+    const finishExport = services.audioEngine.holdNextCall('export');
+    const options = { format: 'mp3', bitrateKbps: 192, includeAmbient: false };
+    await runAndFlush(() => stores.exports.getState().startExport(track, options));
+    await saveArtist();
+    expect(screen.getByText(/as soon as this track’s export has finished/)).toBeOnTheScreen();
+    expect(getSentChanges()).toEqual([]);
+    await runAndFlush(finishExport);
+    expect(readFile().artist).toBe('Harbor Lights');
+  });
+
   it('says that a format cannot hold tags', async () => {
     await openEditor();
     services.audioEngine.failNextCall('writeTags', 'TAGS_UNSUPPORTED');
@@ -216,8 +228,7 @@ describe('CoverSearchSheet', () => {
 
   it('says when the build has no endpoint', async () => {
     await openEditor();
-    const error = new AppError('ENDPOINT_NOT_CONFIGURED', 'No URL');
-    jest.spyOn(services.coverSource, 'search').mockRejectedValue(error);
+    services.network.mode = 'notConfigured';
     await pressControl('Find online');
     expect(screen.getByText('Online features are not set up in this build.')).toBeOnTheScreen();
   });

@@ -41,7 +41,7 @@ export function useTagSave(track: Track, changes: TagChanges) {
     hasChanges,
     isSaving && !isExporting
       ? 'Your changes are being saved. If that fails after you leave, they will be lost.'
-      : 'Your edits will be lost. The file stays as it is.',
+      : 'Your edits will be lost. The music file and its tags stay as they are.',
   );
 
   useEffect(() => () => activeSave.current?.abort(), []);

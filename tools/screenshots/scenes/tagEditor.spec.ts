@@ -1,5 +1,6 @@
 import { chmodSync, rmSync } from 'node:fs';
 
+import { ROUTES } from '../../../dev/rpc/protocol';
 import { expect, test } from '../scene';
 
 const LONG_TITLE =
@@ -28,7 +29,24 @@ test('editor and cover search', async ({ app, page, capture }) => {
   await clickButton(page, 'Retry');
   await capture('search-loading');
 
+  await app.host.setModes({ networkMode: 'notConfigured' });
+  await clickButton(page, 'Search');
+  await capture('search-not-configured');
+
+  await app.host.setModes({ networkMode: 'delay', networkDelayMs: 3000 });
+  await clickButton(page, 'Search');
+  await page.getByLabel(/^Cover 1 of/).waitFor();
+  await app.host.setModes({ networkMode: 'httpError' });
+  await page.getByRole('button', { name: /^Cover 1 of.*Retry/ }).waitFor();
+  await capture('search-pictures-failed');
+
   await app.host.setModes({ networkMode: 'success' });
+  const albumField = page.getByLabel('Find a cover').getByRole('textbox', { name: 'Album' });
+  await albumField.fill('Unreleased');
+  await clickButton(page, 'Search');
+  await capture('search-no-results');
+
+  await albumField.fill('Low Sun');
   await clickButton(page, 'Search');
   await expect(page.getByRole('button', { name: /^Cover (\d+) of \1$/ })).toBeVisible();
   await capture('search-results');
@@ -62,4 +80,25 @@ test('long text and failures', async ({ app, page, capture }) => {
   await clickButton(page, 'Save');
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('save-failed');
+});
+
+test('save during an export', async ({ app, page, capture }) => {
+  await app.importFiles([await app.createAudioFile('Tide.flac')]);
+  // The engine never receives the export, so it stays active.
+  await page.routeWebSocket(`**${ROUTES.app}`, (socket) => {
+    const server = socket.connectToServer();
+    socket.onMessage((message) => String(message).includes('"outputPath"') || server.send(message));
+  });
+  await page.getByRole('button', { name: 'More for Tide' }).waitFor();
+  await page.reload();
+  await clickButton(page, 'More for Tide');
+  await clickButton(page, 'Export');
+  await page.getByRole('heading', { name: 'Format' }).waitFor();
+  await clickButton(page, 'Export');
+  await clickButton(page, 'Back');
+
+  await openEditor(page, 'Tide');
+  await page.getByRole('textbox', { name: 'Artist' }).fill('Harbor Lights');
+  await clickButton(page, 'Save');
+  await capture('waiting-for-export');
 });

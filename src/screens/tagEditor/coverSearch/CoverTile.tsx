@@ -56,8 +56,8 @@ export function CoverTile({ url, label, drafts, onChoose }: CoverTileProps) {
           onPress={() => setState('loading')}
           style={styles.tile}
         >
-          <Icon icon={RotateCw} color="accentText" />
-          <AppText size={13} weight={600} color="accentText">
+          <Icon icon={RotateCw} />
+          <AppText size={13} weight={600}>
             Retry
           </AppText>
         </Tappable>
@@ -80,6 +80,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 4,
     overflow: 'hidden',
     borderRadius: RADII.field,
-    backgroundColor: colors.inset,
+    backgroundColor: colors.placeholder,
   },
 }));
