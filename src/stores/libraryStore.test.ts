@@ -22,6 +22,14 @@ describe('deleteTrack', () => {
     expect(app.services.mediaFiles.retainedUris.size).toBe(0);
   });
 
+  it('names the files that still need access when it releases one', async () => {
+    const app = await startStores();
+    const [track, otherTrack] = await addTracks(app, ['A', 'B']);
+    const releaseFile = jest.spyOn(app.services.mediaFiles, 'releaseFile');
+    await app.stores.library.getState().deleteTrack(track.id);
+    expect(releaseFile).toHaveBeenCalledWith(track.uri, [otherTrack.uri]);
+  });
+
   it('deletes a shared cover only with its last track', async () => {
     const app = await startStores();
     const tracks = await addTracks(app, [

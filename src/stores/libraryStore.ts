@@ -76,7 +76,8 @@ export async function loadLibraryStore(
   async function releaseUnusedFiles({ uri, coverUri }: Track) {
     const { tracks } = store.getState();
     if (!tracks.some((track) => track.uri === uri)) {
-      await trackFiles.releaseFile(uri);
+      const remainingUris = tracks.map((track) => track.uri);
+      await trackFiles.releaseFile(uri, remainingUris);
     }
     if (coverUri !== null && !tracks.some((track) => track.coverUri === coverUri)) {
       await deleteCover(services.fileSystem, coverUri);
