@@ -81,7 +81,9 @@ describe('createPhoneSqlite', () => {
   });
 
   it('rejects a failed open, and can try again', async () => {
-    NativeModules.SQLite.open.mockImplementationOnce((_options, _succeed, fail) => fail('damaged'));
+    NativeModules.SQLite.open.mockImplementationOnce((_options, _succeed, fail) =>
+      setImmediate(fail, 'damaged'),
+    );
     const sqlite = createPhoneSqlite();
 
     await expect(sqlite.open()).rejects.toMatchObject({ code: 'DATABASE_OPEN_FAILED' });

@@ -16,8 +16,11 @@ function throwAs(code: ErrorCode): (error: unknown) => never {
 
 async function openDatabase(): Promise<BatchDatabase> {
   SQLite.enablePromise(true);
-  // On iOS the 'default' location is excluded from backups.
-  const database = await SQLite.openDatabase({ name: 'undertone.db', location: 'default' });
+  // The library's own promise resolves at once; only the callbacks report how the open ended.
+  const database = await new Promise<SQLiteDatabase>((resolve, reject) => {
+    // On iOS the 'default' location is excluded from backups.
+    SQLite.openDatabase({ name: 'undertone.db', location: 'default' }, resolve, reject);
+  });
   await database.executeSql('PRAGMA foreign_keys = ON');
   return database as BatchDatabase;
 }
