@@ -6,7 +6,9 @@ function createName(title, label = null, takenNames = []) {
 
 describe('createExportFileName', () => {
   it('puts the label in parentheses', () => {
-    expect(createName('Evening Tide', 'Slowed + Reverb')).toBe('Evening Tide (Slowed + Reverb).m4a');
+    expect(createName('Evening Tide', 'Slowed + Reverb')).toBe(
+      'Evening Tide (Slowed + Reverb).m4a',
+    );
   });
 
   it.each([

@@ -231,7 +231,9 @@ describe('startExport', () => {
 
     await startExport(app, app.track);
 
-    expect(await selectJobs(app.stores.database)).toMatchObject([{ status: 'failed', error: code }]);
+    expect(await selectJobs(app.stores.database)).toMatchObject([
+      { status: 'failed', error: code },
+    ]);
     expect(getToast(app).message).toMatch(expectedMessage);
   });
 
@@ -393,6 +395,8 @@ describe('addFileToLibrary', () => {
     const app = await startWithFile();
     app.disk.isFull = true;
 
-    await expect(app.actions.addFileToLibrary(app.job)).rejects.toMatchObject({ code: 'DISK_FULL' });
+    await expect(app.actions.addFileToLibrary(app.job)).rejects.toMatchObject({
+      code: 'DISK_FULL',
+    });
   });
 });

@@ -4,10 +4,15 @@ import {
   measureLongestSilenceMs,
   measureRms,
 } from '@test/fixtures/audioMeasures';
-import { decodeAudioFile, getDurationMs, probeAudioFile, sliceAudio } from '@test/fixtures/stereoAudio';
+import {
+  decodeAudioFile,
+  getDurationMs,
+  probeAudioFile,
+  sliceAudio,
+} from '@test/fixtures/stereoAudio';
 
 import { ExportPage } from './support/ExportPage';
-import { createHourLongFile, FilterEditorPage } from './support/FilterEditorPage';
+import { createLongFile, FilterEditorPage } from './support/FilterEditorPage';
 import { expect, test } from './support/test';
 
 const MAX_LENGTH_ERROR_MS = 30;
@@ -53,7 +58,10 @@ test('M4A at 192 kbps with a custom effect is shared, and holds the effect', asy
   expect(measureDominantFrequency(decodeAudioFile(file.path))).toBeCloseTo(440 * 2 ** (3 / 12), 0);
 });
 
-test('the file has the length that the screen announces for its segments', async ({ app, page }) => {
+test('the file has the length that the screen announces for its segments', async ({
+  app,
+  page,
+}) => {
   const exporter = await importTone(app);
   const editor = new FilterEditorPage(page);
   await editor.openTrack('Tone');
@@ -107,7 +115,7 @@ test('a finished file can be added to the library after a restart', async ({ app
 });
 
 test('Cancel deletes the partial file', async ({ app }) => {
-  await app.importFiles([await createHourLongFile(app, 'Long.mp3')]);
+  await app.importFiles([await createLongFile(app, 'Long.mp3', 2)]);
   const exporter = await startLongExport(app);
   expect(exporter.listStoredFiles()).toHaveLength(1);
 
@@ -117,7 +125,7 @@ test('Cancel deletes the partial file', async ({ app }) => {
 });
 
 test('a job that the app died in fails at launch, without its file', async ({ app, page }) => {
-  await app.importFiles([await createHourLongFile(app, 'Long.mp3')]);
+  await app.importFiles([await createLongFile(app, 'Long.mp3', 2)]);
   const exporter = await startLongExport(app);
 
   await app.restart();
@@ -130,7 +138,7 @@ test('a job that the app died in fails at launch, without its file', async ({ ap
 
 test('playback carries on undisturbed during an export', async ({ app, page }) => {
   await app.importFiles([
-    await createHourLongFile(app, 'Long.mp3'),
+    await createLongFile(app, 'Long.mp3', 2),
     await app.createAudioFile('Tone.flac', { durationMs: 120_000 }),
   ]);
   await page.getByRole('button', { name: 'Tone, Unknown artist' }).click();

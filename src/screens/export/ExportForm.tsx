@@ -1,7 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
 import { EffectChipRow } from '@/components/EffectChipRow';
 import { Card, Divider, Section } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { getSoundNames } from '@/domain/ambientMix';
@@ -14,6 +18,7 @@ import { DISABLED_OPACITY, PAGE_PADDING } from '@/theme/tokens';
 
 import { FormatTiles } from './FormatTiles';
 
+const AMBIENT_LABEL = 'Include ambient sounds';
 const BITRATE_OPTIONS = EXPORT_BITRATES_KBPS.map((value) => ({ value, label: `${value} kbps` }));
 
 interface FieldProps {
@@ -40,38 +45,53 @@ function QualityControl({ track, options, onChange }: FieldProps) {
   );
 }
 
-function MixSwitches({ track, options, onChange }: FieldProps) {
+function AmbientRow({ options, onChange }: FieldProps) {
+  const navigation = useNavigation();
   const soundNames = getSoundNames(useMixLayers());
-  const hasSounds = soundNames.length > 0;
-  const hasBalance = track.balanceL !== 1 || track.balanceR !== 1;
+
+  function openMixer() {
+    onChange({ includeAmbient: true });
+    navigation.navigate('AmbientMixer');
+  }
+
+  if (soundNames.length === 0) {
+    return (
+      <ListRow
+        title={AMBIENT_LABEL}
+        subtitle="Choose them in the Ambient Mixer"
+        trailing={<Icon icon={ChevronRight} size={18} color="secondaryText" />}
+        onPress={openMixer}
+      />
+    );
+  }
   return (
-    <Card>
+    <View style={styles.switchRow}>
+      <SwitchRow
+        label={AMBIENT_LABEL}
+        description={soundNames.join(', ')}
+        value={options.includeAmbient}
+        onChange={(includeAmbient) => onChange({ includeAmbient })}
+      />
+    </View>
+  );
+}
+
+function BalanceRow({ track: { balanceL, balanceR }, options, onChange }: FieldProps) {
+  if (balanceL === 1 && balanceR === 1) {
+    return null;
+  }
+  return (
+    <>
+      <Divider />
       <View style={styles.switchRow}>
         <SwitchRow
-          label="Include ambient sounds"
-          description={hasSounds ? soundNames.join(', ') : 'Choose some in the Ambient Mixer first'}
-          value={hasSounds && options.includeAmbient}
-          disabled={!hasSounds}
-          onChange={(includeAmbient) => onChange({ includeAmbient })}
+          label="Apply ear balance"
+          description={`Left ${formatPercent(balanceL)} · Right ${formatPercent(balanceR)}`}
+          value={options.includeBalance}
+          onChange={(includeBalance) => onChange({ includeBalance })}
         />
       </View>
-      {hasBalance && (
-        <>
-          <Divider />
-          <View style={styles.switchRow}>
-            <SwitchRow
-              label="Apply ear balance"
-              description={joinDetails(
-                `Left ${formatPercent(track.balanceL)}`,
-                `Right ${formatPercent(track.balanceR)}`,
-              )}
-              value={options.includeBalance}
-              onChange={(includeBalance) => onChange({ includeBalance })}
-            />
-          </View>
-        </>
-      )}
-    </Card>
+    </>
   );
 }
 
@@ -93,7 +113,10 @@ export function ExportForm({ isLocked, ...fieldProps }: FieldProps & { isLocked:
       <Section label="Quality">
         <QualityControl {...fieldProps} />
       </Section>
-      <MixSwitches {...fieldProps} />
+      <Card>
+        <AmbientRow {...fieldProps} />
+        <BalanceRow {...fieldProps} />
+      </Card>
     </View>
   );
 }

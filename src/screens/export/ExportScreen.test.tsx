@@ -65,9 +65,13 @@ describe('ExportScreen', () => {
     expect(screen.queryByText('192 kbps')).toBeNull();
   });
 
-  it('disables the ambient switch for an empty mix', async () => {
-    await renderExport();
-    expect(screen.getByRole('switch', { name: 'Include ambient sounds' })).toBeDisabled();
+  it('leads to the mixer for an empty mix, and includes what is chosen there', async () => {
+    const { stores } = await renderExport();
+    await pressControl(/^Include ambient sounds/);
+    await screen.findByRole('heading', { name: 'Ambient Mixer' });
+    await runAndFlush(() => stores.ambientMix.getState().addSound('rain'));
+    await pressControl('Back');
+    expect(screen.getByRole('switch', { name: 'Include ambient sounds' })).toBeChecked();
   });
 
   it('includes a mix that is playing', async () => {

@@ -8,7 +8,7 @@ import { RADII } from '@/theme/tokens';
 
 const FORMAT_DESCRIPTIONS: Record<ExportFormat, string> = {
   mp3: 'Plays anywhere',
-  m4a: 'Clearer for its size',
+  m4a: 'AAC, for phones',
   wav: 'Lossless, for editing',
   flac: 'Lossless, compact',
 };
