@@ -11,14 +11,15 @@ thread_local int heapOperationCount = 0;
 
 #if defined(__SANITIZE_ADDRESS__) || defined(__SANITIZE_THREAD__)
 
-// The sanitizers own the allocator, and call these hooks for C and C++ allocations alike.
-extern "C" void __sanitizer_malloc_hook(const volatile void*, size_t) {
-  ++heapOperationCount;
-}
+// The sanitizers own the allocator, and call these hooks for C and C++ allocations alike. GCC does
+// not ship the header that declares the function.
+extern "C" int __sanitizer_install_malloc_and_free_hooks(void (*onAllocation)(const volatile void*,
+                                                                              size_t),
+                                                         void (*onFree)(const volatile void*));
 
-extern "C" void __sanitizer_free_hook(const volatile void*) {
-  ++heapOperationCount;
-}
+[[maybe_unused]] const int kInstalledHookCount = __sanitizer_install_malloc_and_free_hooks(
+    [](const volatile void*, size_t) { ++heapOperationCount; },
+    [](const volatile void*) { ++heapOperationCount; });
 
 #else
 

@@ -1,6 +1,8 @@
 #include <gmock/gmock.h>
 #include <gtest/gtest.h>
 
+#include <algorithm>
+#include <array>
 #include <atomic>
 #include <cmath>
 #include <future>
@@ -25,15 +27,18 @@ constexpr double kMaxPositionMs = 6000;
 class CommandGenerator {
  public:
   explicit CommandGenerator(const TemporaryDirectory& directory) : directory_(directory) {
-    paths_ = {
+    layerPaths_ = {
         writeWav(directory.getPath("loud.wav"), createNoise(5, 48000, 1), 48000),
         writeWav(directory.getPath("short.wav"), createNoise(0.05, 48000), 48000),
-        writeWav(directory.getPath("low.wav"), createNoise(5, 8000), 8000),
-        writeEncodedFile(directory.getPath("a.mp3"), createNoise(1, 44100, 1), 44100),
-        writeEncodedFile(directory.getPath("a.flac"), createTones({220}, 3, 44100, 1), 44100),
         writeEncodedFile(directory.getPath("a.opus"), createNoise(0.5, 48000), 48000),
         directory.getPath("missing.mp3"),
     };
+    paths_ = {
+        writeWav(directory.getPath("low.wav"), createNoise(5, 8000), 8000),
+        writeEncodedFile(directory.getPath("a.mp3"), createNoise(1, 44100, 1), 44100),
+        writeEncodedFile(directory.getPath("a.flac"), createTones({220}, 3, 44100, 1), 44100),
+    };
+    paths_.insert(paths_.end(), layerPaths_.begin(), layerPaths_.end());
   }
 
   void sendCommand(Engine& engine) {
@@ -70,7 +75,7 @@ class CommandGenerator {
     } else if (isChosen(30)) {
       command("setCrossfade", {drawNumber(0, 300)});
     } else if (isChosen(5)) {
-      request("loadLayer", {drawLayerId(), drawPath()});
+      request("loadLayer", {drawLayerId(), drawLayerPath()});
     } else if (isChosen(2)) {
       command("unloadLayer", {drawLayerId()});
     } else if (isChosen(200)) {
@@ -107,6 +112,10 @@ class CommandGenerator {
   }
   double drawGain() { return drawNumber(0, 1); }
   std::string drawPath() { return paths_[drawInteger(paths_.size())]; }
+  // Few layers need resampling, which would take most of the time under ThreadSanitizer.
+  std::string drawLayerPath() {
+    return drawInteger(20) == 0 ? drawPath() : layerPaths_[drawInteger(layerPaths_.size())];
+  }
   std::string drawLayerId() { return std::to_string(drawInteger(kLayerCount)); }
   Value drawSource() { return Value::Object{{"path", drawPath()}}; }
 
@@ -160,7 +169,7 @@ class CommandGenerator {
   Value drawExportRequest() {
     const std::string format = std::array{"wav", "flac", "mp3", "m4a"}[drawInteger(4)];
     const std::string jobId = std::to_string(++exportCount_);
-    const Value layer = Value::Object{{"path", drawPath()}, {"volume", drawGain()}};
+    const Value layer = Value::Object{{"path", drawLayerPath()}, {"volume", drawGain()}};
     Value::Object request = drawTrackSettings();
     request.insert(request.end(),
                    {{"jobId", jobId},
@@ -175,6 +184,7 @@ class CommandGenerator {
 
   const TemporaryDirectory& directory_;
   std::vector<std::string> paths_;
+  std::vector<std::string> layerPaths_;
   std::mt19937 random_{20240607};
   int playbackId_ = 0;
   int exportCount_ = 0;
@@ -195,10 +205,9 @@ TEST(RandomCommands, CauseNoCrashDeadlockNanOrSampleBeyondFullScale) {
   auto engine = std::make_unique<Engine>(std::move(ownedOutput), [](const Value&) {});
 
   constexpr int kBatchCount = kCommandCount / kBatchCommandCount;
-  constexpr std::array<size_t, 8> kCallbackFrameCounts = {96, 192, 441, 96, 480, 1024, 192, 4096};
   int audibleBatchCount = 0;
   for (int batchIndex = 0; batchIndex < kBatchCount; ++batchIndex) {
-    Signal frames(kCallbackFrameCounts[batchIndex % kCallbackFrameCounts.size()]);
+    Signal frames(batchIndex % 50 == 0 ? 4096 : 96 + batchIndex % 400);
     std::future<void> callback = std::async(std::launch::async, [&] { output.pullFrames(frames); });
     for (int index = 0; index < kBatchCommandCount; ++index) {
       generator.sendCommand(*engine);
