@@ -63,6 +63,18 @@ async function pauseOverwrite() {
   };
 }
 
+/** Runs `save` with a database that refuses to update the track's row. */
+async function failRowUpdate(save) {
+  const { executeBatch } = services.sqlite;
+  const spy = jest
+    .spyOn(services.sqlite, 'executeBatch')
+    .mockImplementation((statements) =>
+      statements[0].sql.startsWith('UPDATE tracks') ? Promise.reject() : executeBatch(statements),
+    );
+  await expect(save()).rejects.toMatchObject({ code: 'DATABASE_WRITE_FAILED' });
+  spy.mockRestore();
+}
+
 describe('saveTags', () => {
   it.each([true, false])('updates the file and the row (atomic rename: %s)', async (isAtomic) => {
     services.mediaFiles.hasAtomicRename = isAtomic;
@@ -245,16 +257,17 @@ describe('loadTagStore', () => {
   });
 
   it('updates the row after a failed database write', async () => {
-    const { executeBatch } = services.sqlite;
-    const spy = jest
-      .spyOn(services.sqlite, 'executeBatch')
-      .mockImplementation((statements) =>
-        statements[0].sql.startsWith('UPDATE tracks') ? Promise.reject() : executeBatch(statements),
-      );
-    await expect(saveTags()).rejects.toMatchObject({ code: 'DATABASE_WRITE_FAILED' });
-    spy.mockRestore();
+    await failRowUpdate(saveTags);
     await restartApp();
     expect(getTrack()).toMatchObject(CHANGES);
+  });
+
+  it('does not prefer an unfinished copy to a later save', async () => {
+    await failRowUpdate(saveEditedCopy);
+    await saveTags({ artist: 'Later Artist' });
+    await restartApp();
+    expect(getTrack()).toMatchObject({ uri: track.uri, artist: 'Later Artist' });
+    expect(listPathsIn('/tracks/')).toEqual([]);
   });
 
   it('keeps a file that the user replaced with the same audio', async () => {

@@ -151,7 +151,7 @@ describe('TagEditorScreen', () => {
     await openEditor();
     const [track] = stores.library.getState().tracks;
     const finishExport = services.audioEngine.holdNextCall('export');
-    const options = { format: 'mp3', bitrateKbps: 192, includeAmbient: false };
+    const options = { effectId: null, format: 'wav', includeAmbient: false, includeBalance: false };
     await runAndFlush(() => stores.exports.getState().startExport(track, options));
     await saveArtist();
     expect(screen.getByText(/as soon as this track’s export has finished/)).toBeOnTheScreen();

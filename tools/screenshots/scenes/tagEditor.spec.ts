@@ -1,4 +1,5 @@
 import { chmodSync, rmSync } from 'node:fs';
+import type { Page } from '@playwright/test';
 
 import { ROUTES } from '../../../dev/rpc/protocol';
 import { expect, test } from '../scene';
@@ -6,13 +7,34 @@ import { expect, test } from '../scene';
 const LONG_TITLE =
   'Concerto for Two Violins and a Rather Distant Foghorn in D minor, Second Movement';
 
-async function openEditor(page, title) {
+async function openEditor(page: Page, title: string) {
   await page.getByRole('button', { name: `More for ${title}` }).click();
   await page.getByRole('button', { name: 'Edit tags' }).click();
   await page.getByRole('textbox', { name: 'Comments' }).waitFor();
 }
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const clickButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+/**
+ * Reloads the app so that its calls that contain `text` stay pending. Resolves to a function that
+ * tells whether there has been one.
+ */
+async function dropRequests(page: Page, text: string) {
+  let hasDropped = false;
+  await page.routeWebSocket(`**${ROUTES.app}`, (socket) => {
+    const server = socket.connectToServer();
+    socket.onMessage((message) => {
+      if (String(message).includes(text)) {
+        hasDropped = true;
+      } else {
+        server.send(message);
+      }
+    });
+  });
+  await page.reload();
+  return () => hasDropped;
+}
 
 test('editor and cover search', async ({ app, page, capture }) => {
   await app.importSampleMusic();
@@ -84,13 +106,8 @@ test('long text and failures', async ({ app, page, capture }) => {
 
 test('save during an export', async ({ app, page, capture }) => {
   await app.importFiles([await app.createAudioFile('Tide.flac')]);
-  // The engine never receives the export, so it stays active.
-  await page.routeWebSocket(`**${ROUTES.app}`, (socket) => {
-    const server = socket.connectToServer();
-    socket.onMessage((message) => String(message).includes('"outputPath"') || server.send(message));
-  });
   await page.getByRole('button', { name: 'More for Tide' }).waitFor();
-  await page.reload();
+  await dropRequests(page, '"outputPath"');
   await clickButton(page, 'More for Tide');
   await clickButton(page, 'Export');
   await page.getByRole('heading', { name: 'Format' }).waitFor();
@@ -101,4 +118,19 @@ test('save during an export', async ({ app, page, capture }) => {
   await page.getByRole('textbox', { name: 'Artist' }).fill('Harbor Lights');
   await clickButton(page, 'Save');
   await capture('waiting-for-export');
+});
+
+test('interrupted save', async ({ app, page, capture }) => {
+  await app.importFiles([await app.createAudioFile('Tide.flac')]);
+  await page.getByRole('button', { name: 'More for Tide' }).waitFor();
+  const isReplacementRequested = await dropRequests(page, 'replaceFile');
+  await openEditor(page, 'Tide');
+  await page.getByRole('textbox', { name: 'Artist' }).fill('Harbor Lights');
+  await clickButton(page, 'Save');
+  await expect.poll(isReplacementRequested).toBe(true);
+  await capture('saving');
+
+  await app.restart();
+  await page.getByRole('button', { name: 'Save a copy' }).waitFor();
+  await capture('recovery-toast');
 });
