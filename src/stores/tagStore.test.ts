@@ -213,6 +213,20 @@ describe('saveEditedCopy', () => {
     expect(disk.readText(track.uri)).toBe(originalText);
   });
 
+  it('keeps the segments and lyrics', async () => {
+    const trackId = track.id;
+    const segment = { id: 'skip', trackId, effectId: null, isSkip: true, startMs: 0, endMs: 500 };
+    await app.stores.segments.getState().saveSegment(segment, track.durationMs);
+    await app.stores.lyrics
+      .getState()
+      .saveLyrics({ trackId, text: 'Low sun', source: 'manual', offsetMs: 0 });
+    await saveEditedCopy();
+    const { segments, lyrics } = (await restartStores(app)).stores;
+    await lyrics.getState().loadLyrics(trackId);
+    expect(segments.getState().segmentsByTrackId.get(trackId)).toEqual([segment]);
+    expect(lyrics.getState().entriesByTrackId.get(trackId).lyrics.text).toBe('Low sun');
+  });
+
   it('lets later saves edit the copy', async () => {
     await saveEditedCopy();
     await saveTags({ album: 'Low Sun' });
