@@ -114,5 +114,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.placeholder,
   },
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 18, paddingRight: 8 },
-  summary: { flex: 1, minHeight: 44, flexDirection: 'row' },
+  summary: { flex: 1, minHeight: 44, flexDirection: 'row', paddingRight: 8 },
 }));

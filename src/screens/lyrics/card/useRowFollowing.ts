@@ -13,6 +13,7 @@ export function useRowFollowing<Item>(index: number, viewportHeight: number) {
   const isMotionReduced = useReducedMotion();
   const [isLoaded, setIsLoaded] = useState(false);
   const [isSuspended, setIsSuspended] = useState(false);
+  const [contentHeight, setContentHeight] = useState(0);
   const isDragging = useRef(false);
   const lastAutomaticScrollTime = useRef<number | null>(null);
   const resumeTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -23,7 +24,7 @@ export function useRowFollowing<Item>(index: number, viewportHeight: number) {
       lastAutomaticScrollTime.current = Date.now();
       listRef.current?.scrollToIndex({ index, viewPosition: ACTIVE_ROW_POSITION, animated });
     }
-  }, [index, viewportHeight, isLoaded, isSuspended, isMotionReduced]);
+  }, [index, viewportHeight, contentHeight, isLoaded, isSuspended, isMotionReduced]);
 
   useEffect(() => () => clearTimeout(resumeTimeout.current), []);
 
@@ -56,6 +57,7 @@ export function useRowFollowing<Item>(index: number, viewportHeight: number) {
   const listProps = {
     ref: listRef,
     onLoad: () => setIsLoaded(true),
+    onContentSizeChange: (_width: number, height: number) => setContentHeight(height),
     onScroll: handleScroll,
     onScrollBeginDrag: () => setDragging(true),
     onScrollEndDrag: () => setDragging(false),
