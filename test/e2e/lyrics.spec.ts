@@ -104,14 +104,19 @@ test('the highlighted line stays in view after a seek through 4,000 lines', asyn
   app,
   page,
 }) => {
-  await playTone(app, { lyrics: createNumberedLyrics(4000, 30) });
+  // Rows of different heights, so that the list can only estimate a distant offset.
+  const lyrics = createNumberedLyrics(4000, 30).replace(
+    /[357]$/gm,
+    '$& that is long enough to wrap',
+  );
+  await playTone(app, { lyrics });
   await getButton(page, 'Pause').click();
   await getButton(page, 'Show lyrics').click();
   await expect(getHighlightedLine(page)).toBeInViewport();
 
   await app.setSlider('Position', 0.9);
 
-  await expect(getHighlightedLine(page)).toHaveText(/^Line 3[56]\d\d$/);
+  await expect(getHighlightedLine(page)).toHaveText(/^Line 3[56]\d\d/);
   await expect(getHighlightedLine(page)).toBeInViewport({ ratio: 1 });
 });
 

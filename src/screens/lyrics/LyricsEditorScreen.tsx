@@ -44,12 +44,10 @@ function LyricsEditor(props: LoadedLyricsProps) {
         action={
           <Button
             label="Save"
-            variant="solid"
-            size="small"
+            variant="ghost"
             disabled={!editor.hasChanges}
             isBusy={editor.isSaving}
             onPress={editor.saveText}
-            style={styles.saveButton}
           />
         }
       />
@@ -95,7 +93,6 @@ export function LyricsEditorScreen({ route }: ScreenProps<'LyricsEditor'>) {
 }
 
 const styles = StyleSheet.create({
-  saveButton: { marginRight: 14 },
   body: { flex: 1, gap: 12, paddingHorizontal: PAGE_PADDING, paddingTop: 4 },
   row: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 8 },
   input: { lineHeight: 22 },

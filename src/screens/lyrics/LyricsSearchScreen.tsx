@@ -12,8 +12,8 @@ import { useToasts } from '@/hooks/useToasts';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { LyricsLoader, type LoadedLyricsProps } from './LyricsLoader';
+import type { LyricsQuery, SummarizedResult } from './search/fetchLyricsResults';
 import { SearchResults } from './search/SearchResults';
-import { useLyricsSearch, type LyricsQuery, type SummarizedResult } from './search/useLyricsSearch';
 
 const TITLE = 'Search lyrics';
 const REPLACEMENT_MESSAGES = {
@@ -76,7 +76,6 @@ function LyricsSearch({ track, lyrics }: LoadedLyricsProps) {
   const { saveLyrics } = useStores().lyrics.getState();
   const { showToast, showError } = useToasts();
   const [query, setQuery] = useState({ artist: track.artist ?? '', title: track.title });
-  const state = useLyricsSearch(query);
   const isSaving = useRef(false);
 
   async function confirmReplacement(): Promise<boolean> {
@@ -116,7 +115,7 @@ function LyricsSearch({ track, lyrics }: LoadedLyricsProps) {
       <ScreenContent keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
         <QueryForm initialQuery={query} onSubmit={setQuery} />
         <SearchResults
-          state={state}
+          query={query}
           onChoose={saveResult}
           onRetry={() => setQuery({ ...query })}
           onWrite={openEditor}

@@ -76,12 +76,10 @@ function LyricsSync({ track, lyrics }: LoadedLyricsProps) {
         action={
           <Button
             label="Save"
-            variant={isComplete ? 'solid' : 'ghost'}
-            size="small"
+            variant="ghost"
             disabled={sync.taps.length === 0}
             isBusy={isSaving}
             onPress={saveTaps}
-            style={styles.saveButton}
           />
         }
       />
@@ -108,7 +106,6 @@ export function LyricsSyncScreen({ route }: ScreenProps<'LyricsSync'>) {
 }
 
 const styles = StyleSheet.create({
-  saveButton: { marginRight: 14 },
   body: { flex: 1, gap: 10, paddingHorizontal: PAGE_PADDING },
   summary: { flexDirection: 'row' },
   list: { flex: 1 },

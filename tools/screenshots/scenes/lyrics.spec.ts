@@ -51,6 +51,15 @@ test('synced lyrics', async ({ app, page, capture }) => {
   await capture('search-replace');
 });
 
+test('swiping the card up', async ({ app, page, capture }) => {
+  await app.importSampleMusic();
+  await clickButton(page, /^Evening Tide/);
+  await page.getByRole('heading', { name: 'Evening Tide' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 280, { steps: 8 });
+  await capture('card-swiping');
+});
+
 test('plain lyrics and syncing them', async ({ app, page, capture }) => {
   await openLyricsCard(app, /^Paper Lanterns/);
   await capture('card-plain');

@@ -7,6 +7,23 @@ const SUSPENSION_MS = 3000;
 /** Scroll events within this time of an automatic scroll belong to it. */
 const AUTOMATIC_SCROLL_MS = 1000;
 
+// Not `scrollToIndex`, which works over several renders and can miss when two calls overlap.
+function scrollToRow<Item>(
+  list: FlashListRef<Item>,
+  index: number,
+  viewportHeight: number,
+  mayAnimate: boolean,
+) {
+  const layout = list.getLayout(index);
+  if (!layout) {
+    return;
+  }
+  const rowTop = list.getFirstItemOffset() + layout.y;
+  const offset = Math.max(0, rowTop - (viewportHeight - layout.height) * ACTIVE_ROW_POSITION);
+  const isNear = Math.abs(offset - list.getAbsoluteLastScrollOffset()) < 2 * viewportHeight;
+  list.scrollToOffset({ offset, animated: mayAnimate && isNear });
+}
+
 /** Keeps the row at `index` in view, except for a while after the user has scrolled. */
 export function useRowFollowing<Item>(index: number, viewportHeight: number) {
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -18,11 +35,12 @@ export function useRowFollowing<Item>(index: number, viewportHeight: number) {
   const lastAutomaticScrollTime = useRef<number | null>(null);
   const resumeTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
 
+  // The offset of a distant row is an estimate, whose correction changes `contentHeight`.
   useEffect(() => {
-    if (isLoaded && !isSuspended) {
-      const animated = !isMotionReduced && lastAutomaticScrollTime.current !== null;
+    if (listRef.current && isLoaded && !isSuspended) {
+      const mayAnimate = !isMotionReduced && lastAutomaticScrollTime.current !== null;
       lastAutomaticScrollTime.current = Date.now();
-      listRef.current?.scrollToIndex({ index, viewPosition: ACTIVE_ROW_POSITION, animated });
+      scrollToRow(listRef.current, index, viewportHeight, mayAnimate);
     }
   }, [index, viewportHeight, contentHeight, isLoaded, isSuspended, isMotionReduced]);
 

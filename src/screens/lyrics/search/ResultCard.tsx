@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Tappable } from '@/components/ui/Tappable';
 import { formatLyricsSummary, summarizeLyrics } from '@/domain/lyrics';
 
-import type { SummarizedResult } from './useLyricsSearch';
+import type { SummarizedResult } from './fetchLyricsResults';
 
 const PREVIEW_LINE_COUNT = 3;
 

@@ -1,52 +1,29 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 
+import { SearchFailure } from '@/components/SearchFailure';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { getErrorCodeMessage } from '@/domain/errorMessages';
-import type { ErrorCode } from '@/domain/errors';
 import { formatCount } from '@/domain/format';
+import { useOnlineSearch } from '@/hooks/useOnlineSearch';
 import { PAGE_PADDING } from '@/theme/tokens';
 
+import { fetchLyricsResults, type LyricsQuery, type SummarizedResult } from './fetchLyricsResults';
 import { ResultCard } from './ResultCard';
-import type { SearchState, SummarizedResult } from './useLyricsSearch';
 
-interface SearchActions {
+interface SearchResultsProps {
+  query: LyricsQuery;
+  onChoose(result: SummarizedResult): void;
   onRetry(): void;
   onWrite(): void;
 }
 
-function SearchFailure({ errorCode, onRetry, onWrite }: SearchActions & { errorCode: ErrorCode }) {
-  const message = getErrorCodeMessage(errorCode);
-  if (errorCode === 'ENDPOINT_NOT_CONFIGURED') {
-    return (
-      <EmptyState icon={CloudOff} title="Search isn’t available" message={message}>
-        <Button label="Write lyrics" onPress={onWrite} />
-      </EmptyState>
-    );
-  }
-  const content =
-    errorCode === 'NO_CONNECTION'
-      ? { icon: WifiOff, title: message, message: 'Check your connection, then try again.' }
-      : { icon: CircleAlert, title: 'The search failed', message, isError: true };
-  return (
-    <EmptyState {...content}>
-      <Button label="Retry" onPress={onRetry} />
-    </EmptyState>
-  );
-}
+export function SearchResults({ query, onChoose, onRetry, onWrite }: SearchResultsProps) {
+  const state = useOnlineSearch(query, fetchLyricsResults);
+  const writeButton = <Button label="Write lyrics" onPress={onWrite} />;
 
-interface SearchResultsProps extends SearchActions {
-  state: SearchState;
-  onChoose(result: SummarizedResult): void;
-}
-
-export function SearchResults({ state, onChoose, ...actions }: SearchResultsProps) {
   if (state.status === 'loading') {
     return (
       <View style={styles.skeleton}>
@@ -55,7 +32,9 @@ export function SearchResults({ state, onChoose, ...actions }: SearchResultsProp
     );
   }
   if (state.status === 'failed') {
-    return <SearchFailure errorCode={state.errorCode} {...actions} />;
+    return (
+      <SearchFailure errorCode={state.errorCode} onRetry={onRetry} fallbackAction={writeButton} />
+    );
   }
   if (state.results.length === 0) {
     return (
@@ -64,7 +43,7 @@ export function SearchResults({ state, onChoose, ...actions }: SearchResultsProp
         title="No lyrics found"
         message="Check the spelling, or try a shorter title."
       >
-        <Button label="Write lyrics" onPress={actions.onWrite} />
+        {writeButton}
       </EmptyState>
     );
   }
