@@ -71,7 +71,7 @@ export async function loadExportStore(stores: CoreStores & AmbientStores): Promi
     return store.getState().jobs.some((job) => job.trackId === trackId && isJobActive(job));
   }
 
-  /** Changes only an active job: a cancelled one stays cancelled while its render winds down. */
+  /** Changes only an active job: a cancelled one stays cancelled while its render stops. */
   function publishChanges(jobId: string, changes: Partial<ExportJob>) {
     store.setState(({ jobs }) => ({
       jobs: jobs.map((job) =>

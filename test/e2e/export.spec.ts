@@ -124,7 +124,7 @@ test('Cancel deletes the partial file', async ({ app }) => {
   await expect.poll(() => exporter.listStoredFiles()).toEqual([]);
 });
 
-test('a job that the app died in fails at launch, without its file', async ({ app, page }) => {
+test('an interrupted job fails at the next launch, without its file', async ({ app, page }) => {
   await app.importFiles([await createLongFile(app, 'Long.mp3', 2)]);
   const exporter = await startLongExport(app);
 

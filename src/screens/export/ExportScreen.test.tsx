@@ -1,9 +1,12 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getJobs } from '@test/support/exportData';
 import { addSegment } from '@test/support/filterEditorData';
 import { pressControl, renderApp, runAndFlush } from '@test/support/renderApp';
 import { addTracks, startStores } from '@test/support/testStores';
+
+import { DOUBLE_TAP_INTERVAL_MS } from './DoubleTapGuard';
 
 async function openExport(title = 'A') {
   await pressControl(`More for ${title}`);
@@ -130,6 +133,7 @@ describe('ExportScreen', () => {
 
   it('returns to the same options after Cancel', async () => {
     await renderRunningExport();
+    await runAndFlush(() => waitForTimeout(DOUBLE_TAP_INTERVAL_MS + 1));
     await pressControl('Cancel');
     expect(getRadio('MP3')).toBeChecked();
     expect(getExportButton()).toBeEnabled();

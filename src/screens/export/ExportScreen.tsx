@@ -22,6 +22,9 @@ function TrackExport({ track }: { track: Track }) {
   const stores = useStores();
   const currentJob = useStore(stores.exports, (state) => findCurrentJob(state, track.id));
   const { options, changeOptions } = useExportOptions(track, currentJob);
+  // The plan reads these stores, which a screen above this one may change.
+  useStore(stores.effects);
+  useStore(stores.segments);
 
   if (currentJob && isJobDone(currentJob)) {
     const dismissJob = () => stores.exports.getState().setCurrentJob(track.id, null);

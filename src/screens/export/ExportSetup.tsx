@@ -11,6 +11,7 @@ import { useStores } from '@/hooks/useStores';
 import type { ExportPlan } from '@/stores/exportPlan';
 import { PAGE_PADDING } from '@/theme/tokens';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ExportForm } from './ExportForm';
 import { JobProgress } from './JobProgress';
 import { StartPanel } from './StartPanel';
@@ -67,21 +68,23 @@ export function ExportSetup({ plan, currentJob, onChange }: ExportSetupProps) {
         />
       </ScrollView>
       <View style={[styles.dock, { paddingBottom: insets.bottom + PANEL_MARGIN }]}>
-        <Card style={styles.panel}>
-          {activeJob ? (
-            <JobProgress
-              job={activeJob}
-              title={activeJob.status === 'queued' ? 'After the current export' : 'Exporting…'}
-            />
-          ) : (
-            <StartPanel
-              plan={plan}
-              errorCode={startErrorCode ?? currentJob?.error ?? null}
-              isStarting={isStarting}
-              onStart={submitOptions}
-            />
-          )}
-        </Card>
+        <DoubleTapGuard contentKey={activeJob ? 'progress' : 'start'}>
+          <Card style={styles.panel}>
+            {activeJob ? (
+              <JobProgress
+                job={activeJob}
+                title={activeJob.status === 'queued' ? 'Waiting…' : 'Exporting…'}
+              />
+            ) : (
+              <StartPanel
+                plan={plan}
+                errorCode={startErrorCode ?? currentJob?.error ?? null}
+                isStarting={isStarting}
+                onStart={submitOptions}
+              />
+            )}
+          </Card>
+        </DoubleTapGuard>
       </View>
     </>
   );

@@ -13,6 +13,8 @@ async function renderExports(prepare = async () => {}) {
   await renderApp(app);
   await pressControl('Settings');
   await pressControl(/^Exports/);
+  // FlashList updates once more after its first frame.
+  await runAndFlush();
   return { ...app, track };
 }
 

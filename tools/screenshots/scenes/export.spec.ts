@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 
 import { ExportPage } from '@test/e2e/support/ExportPage';
-import { createLongFile } from '@test/e2e/support/FilterEditorPage';
+import { createLongFile, FilterEditorPage } from '@test/e2e/support/FilterEditorPage';
 
 import { expect, test } from '../scene';
 
@@ -42,7 +42,17 @@ test('options and result', async ({ app, page, capture }) => {
   await capture('list-delete');
 });
 
-test('failures, progress and the list', async ({ app, page, capture }) => {
+test('a wholly skipped track', async ({ app, page, capture }) => {
+  const editor = new FilterEditorPage(page);
+  await app.importFiles([await app.createAudioFile('Field Recording.flac')]);
+  await editor.openTrack('Field Recording');
+  await editor.addSegment('Skip', '0:00', '0:10');
+  await editor.getButton('Export').click();
+  await expect(page.getByText(/nothing to export/)).toBeVisible();
+  await capture('wholly-skipped');
+});
+
+test('failures, progress and the list', async ({ app, capture }) => {
   const exporter = new ExportPage(app);
   const missingPath = await app.createAudioFile('Field Recording.flac');
   await app.importFiles([
