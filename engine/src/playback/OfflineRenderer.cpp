@@ -10,8 +10,9 @@ namespace undertone {
 namespace {
 
 constexpr double kChunkMs = 100;
-// The stretcher's look-ahead, and one chunk at the highest speed.
-constexpr double kRequiredBufferMs = TrackSource::kStartBufferMs + 2 * kChunkMs;
+// The stretcher's look-ahead, and one chunk and the vocoder thread's lead at the highest speed.
+constexpr double kRequiredBufferMs =
+    TrackSource::kStartBufferMs + 2 * (kChunkMs + 1000 * VocoderThread::kMaxLeadSeconds);
 
 bool isNeutral(const EffectParameters& effect) {
   return effect == EffectParameters{.reverbRoom = effect.reverbRoom, .lowpassHz = std::nullopt};
@@ -60,6 +61,7 @@ OfflineRenderer::OfflineRenderer(std::unique_ptr<Decoder> decoder, const Offline
   source->getWorker().waitUntilIdle();
 
   TrackVoice& voice = mixer_.getVoice();
+  voice.startVocoderThread();
   voice.setCrossfade(settings.crossfadeMs);
   voice.loadTrack(track_, 0);
   voice.startPlayback();

@@ -23,8 +23,9 @@ void TrackCursor::continueWithSuccessor() {
 }
 
 bool TrackCursor::canRender(size_t outputFrameCount) const {
-  return reader_.hasFrames(
-      static_cast<std::int64_t>(stretcher_.getRequiredFrameCount(outputFrameCount)));
+  // A vocoder thread owns the reader, and OfflineRenderer waits for the decoder beforehand.
+  return stretcher_.hasVocoderThread() || reader_.hasFrames(static_cast<std::int64_t>(
+                                              stretcher_.getRequiredFrameCount(outputFrameCount)));
 }
 
 size_t TrackCursor::renderSpanFrames(std::span<StereoFrame> output) {

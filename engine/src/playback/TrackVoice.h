@@ -24,6 +24,9 @@ class TrackVoice {
  public:
   TrackVoice(int sampleRate, MixerEventQueue& events);
 
+  // For OfflineRenderer, which plays one track to its end with no further command.
+  void startVocoderThread() { cursor_.getStretcher().startVocoderThread(); }
+
   void loadTrack(const std::optional<Track>& track, double positionMs);
   void setNextTrack(const std::optional<Track>& track);
   void setStopsAfterCurrent(bool stopsAfterCurrent);

@@ -64,7 +64,7 @@ int PhaseVocoder::getMaxLookahead() const noexcept {
   return kMaxLookaheadHops * hopSize_;
 }
 
-size_t PhaseVocoder::readFrames(std::span<StereoFrame> destination) noexcept {
+void PhaseVocoder::renderFrames(std::span<StereoFrame> destination) noexcept {
   if (!std::exchange(hasStarted_, true)) {
     source_.copyFrames(0, std::span(playingGrain_).first(2 * hopSize_));
   }
@@ -83,7 +83,6 @@ size_t PhaseVocoder::readFrames(std::span<StereoFrame> destination) noexcept {
       startHop();
     }
   }
-  return destination.size();
 }
 
 void PhaseVocoder::runStep(Step step) noexcept {

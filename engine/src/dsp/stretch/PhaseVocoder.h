@@ -16,19 +16,18 @@ namespace undertone {
 // Changes a stream's duration and keeps its pitch. Each hop of output is a crossfade from one grain
 // to the next. While the time map has a rate of 1, grains are exact copies and no transform runs.
 // Only the constructor allocates. Not thread-safe.
-class PhaseVocoder final : public FrameSource {
+class PhaseVocoder {
  public:
   // For sample rates up to `maxSampleRate`.
   explicit PhaseVocoder(int maxSampleRate);
 
   void reset(int sampleRate) noexcept;
 
-  // Both apply to the following reads. `timeMap.rate` is between 0.25 and 4.
+  // Both apply to the following frames. `timeMap.rate` is between 0.25 and 4.
   void setSource(FrameSource& source) noexcept { source_.setSource(source); }
   void setTimeMap(const TimeMap& timeMap) noexcept { timeMap_ = timeMap; }
 
-  // Always fills `destination`.
-  size_t readFrames(std::span<StereoFrame> destination) noexcept override;
+  void renderFrames(std::span<StereoFrame> destination) noexcept;
 
   int64_t getReadFrameCount() const noexcept { return source_.getReadFrameCount(); }
 

@@ -14,9 +14,9 @@ constexpr double kMaxRate = 2;
 // A pitch this close to the speed's is plain resampling; templates round their pitch.
 constexpr double kResamplingToleranceSemitones = 0.01;
 
-// A grain is scheduled about 35 ms before it is heard. During a ramp, the rates halfway there
-// predict its position.
-constexpr double kPredictionSeconds = 0.018;
+double getMaxStep(int sourceSampleRate, int outputSampleRate) {
+  return kMaxRate * sourceSampleRate / outputSampleRate;
+}
 
 Rates createRates(double speed, double pitchSemitones) {
   speed = std::clamp(speed, kMinRate, kMaxRate);
@@ -30,17 +30,23 @@ Rates createRates(double speed, double pitchSemitones) {
 
 TimeStretcher::TimeStretcher(int outputSampleRate)
     : outputSampleRate_(outputSampleRate),
-      vocoder_(kMaxSourceSampleRate),
-      resampler_(kMaxRate * kMaxSourceSampleRate / outputSampleRate) {
+      vocoderStage_(kMaxSourceSampleRate, outputSampleRate),
+      vocoderFrames_(ResamplingPlanner::getMaxNewFrameCount(
+          getMaxStep(kMaxSourceSampleRate, outputSampleRate))),
+      resampler_(getMaxStep(kMaxSourceSampleRate, outputSampleRate)) {
   reset(outputSampleRate, 1, 0);
+}
+
+void TimeStretcher::startVocoderThread() {
+  vocoderThread_.emplace(vocoderStage_, outputSampleRate_, vocoderFrames_.size());
 }
 
 void TimeStretcher::reset(int sourceSampleRate, double speed, double pitchSemitones) noexcept {
   sampleRateRatio_ = static_cast<double>(sourceSampleRate) / outputSampleRate_;
   const Rates rates = createRates(speed, pitchSemitones);
-  ramp_.startRamp(rates, rates, 0);
-  vocoder_.reset(sourceSampleRate);
-  resampler_.reset(kMaxRate * sampleRateRatio_);
+  const double maxStep = getMaxStep(sourceSampleRate, outputSampleRate_);
+  vocoderStage_.reset(sourceSampleRate, rates, maxStep);
+  resampler_.reset(maxStep);
   blockOffset_ = block_.size();
   sourceStep_ = rates.speed * sampleRateRatio_;
   blockPosition_ = -(blockOffset_ * sourceStep_);
@@ -49,16 +55,18 @@ void TimeStretcher::reset(int sourceSampleRate, double speed, double pitchSemito
 
 void TimeStretcher::setRates(double speed, double pitchSemitones, double fadeMs) noexcept {
   const Rates target = createRates(speed, pitchSemitones);
-  if (target != ramp_.getTarget()) {
-    ramp_.startRamp(ramp_.getRates(), target, getRampFrameCount(fadeMs, outputSampleRate_));
+  RateRamp& ramp = vocoderStage_.getRamp();
+  if (target != ramp.getTarget()) {
+    ramp.startRamp(ramp.getRates(), target, getRampFrameCount(fadeMs, outputSampleRate_));
   }
 }
 
 void TimeStretcher::setRatesAtBoundary(double speed, double pitchSemitones,
                                        double fadeMs) noexcept {
   const Rates target = createRates(speed, pitchSemitones);
-  ramp_.startRamp({target.speed, ramp_.getRates().pitchRatio}, target,
-                  getRampFrameCount(fadeMs, outputSampleRate_));
+  RateRamp& ramp = vocoderStage_.getRamp();
+  ramp.startRamp({target.speed, ramp.getRates().pitchRatio}, target,
+                 getRampFrameCount(fadeMs, outputSampleRate_));
 
   // The part of the last frame that passed the boundary belongs to the new speed. Without this
   // correction the rounding errors of many boundaries add up.
@@ -70,6 +78,7 @@ void TimeStretcher::setRatesAtBoundary(double speed, double pitchSemitones,
   }
   sourceStep_ = newStep;
   blockPosition_ = position - blockOffset_ * sourceStep_;
+  vocoderStage_.setSourcePosition(blockPosition_ + block_.size() * sourceStep_);
 }
 
 size_t TimeStretcher::renderFrames(FrameSource& source, std::span<StereoFrame> output,
@@ -77,7 +86,7 @@ size_t TimeStretcher::renderFrames(FrameSource& source, std::span<StereoFrame> o
   size_t frameCount = 0;
   while (frameCount < output.size() && getSourcePosition() < stopPosition) {
     if (blockOffset_ == block_.size()) {
-      renderBlock(source);
+      renderBlock(source, stopPosition);
     }
     output[frameCount++] = block_[blockOffset_++];
   }
@@ -86,26 +95,20 @@ size_t TimeStretcher::renderFrames(FrameSource& source, std::span<StereoFrame> o
 }
 
 size_t TimeStretcher::getRequiredFrameCount(size_t outputFrameCount) const noexcept {
-  const double endPosition = getSourcePosition() + vocoder_.getMaxLookahead() +
+  const PhaseVocoder& vocoder = vocoderStage_.getVocoder();
+  const double endPosition = getSourcePosition() + vocoder.getMaxLookahead() +
                              outputFrameCount * kMaxRate * sampleRateRatio_;
-  return static_cast<size_t>(std::max(endPosition - vocoder_.getReadFrameCount(), 0.0));
+  return static_cast<size_t>(std::max(endPosition - vocoder.getReadFrameCount(), 0.0));
 }
 
-// The resampler sets the pitch. The vocoder stretches by whatever then keeps the audio at the
-// source position, which depends on the speed alone.
-void TimeStretcher::renderBlock(FrameSource& source) noexcept {
-  const Rates rates = ramp_.getRates();
-  const Rates predictedRates = ramp_.getRates(std::lround(kPredictionSeconds * outputSampleRate_));
-  ramp_.advanceFrames(static_cast<int>(block_.size()));
-  blockPosition_ = getSourcePosition();
+void TimeStretcher::renderBlock(FrameSource& source, double stopPosition) noexcept {
+  const StretchedBlock stretched = vocoderThread_
+                                       ? vocoderThread_->takeBlock(source, stopPosition)
+                                       : vocoderStage_.renderBlock(source, vocoderFrames_);
+  resampler_.renderBlock(stretched.resampling, stretched.newFrames, block_);
   blockOffset_ = 0;
-  sourceStep_ = rates.speed * sampleRateRatio_;
-
-  vocoder_.setSource(source);
-  vocoder_.setTimeMap({.outputPosition = resampler_.getInputPosition(),
-                       .sourcePosition = blockPosition_,
-                       .rate = predictedRates.speed / predictedRates.pitchRatio});
-  resampler_.renderBlock(vocoder_, rates.pitchRatio * sampleRateRatio_, block_);
+  blockPosition_ = stretched.sourcePosition;
+  sourceStep_ = stretched.sourceStep;
 }
 
 }  // namespace undertone

@@ -2,20 +2,23 @@
 
 #include <cstddef>
 #include <limits>
+#include <optional>
 #include <span>
+#include <vector>
 
 #include "core/StereoFrame.h"
 #include "dsp/stretch/FrameSource.h"
-#include "dsp/stretch/PhaseVocoder.h"
-#include "dsp/stretch/RateRamp.h"
 #include "dsp/stretch/Resampler.h"
+#include "dsp/stretch/VocoderStage.h"
+#include "dsp/stretch/VocoderThread.h"
 
 namespace undertone {
 
 // Changes speed and pitch independently, and converts the source's sample rate to the output's.
 // Positions are in source frames, counted from the first frame read after reset().
 // Speed is clamped to [0.5, 2] and pitch to 12 semitones either way.
-// Only the constructor allocates. All other methods belong to one thread, such as the audio thread.
+// Only the constructor and startVocoderThread() allocate. The methods belong to one thread, such as
+// the audio thread.
 class TimeStretcher {
  public:
   // Upper bound of the source audio that is read ahead of getSourcePosition().
@@ -23,6 +26,13 @@ class TimeStretcher {
   static constexpr int kMaxSourceSampleRate = 384000;
 
   explicit TimeStretcher(int outputSampleRate);
+
+  // For offline rendering, with identical output. From now on a second thread reads the source and
+  // runs the vocoder, up to VocoderThread::kMaxLeadSeconds of output ahead and never past
+  // `stopPosition`. Other than renderFrames() and getSourcePosition(), the methods below may then
+  // be called only before the first frame or at a `stopPosition`.
+  void startVocoderThread();
+  bool hasVocoderThread() const noexcept { return vocoderThread_.has_value(); }
 
   // Discards all buffered audio. The next output frame is the next frame that the source returns.
   void reset(int sourceSampleRate, double speed, double pitchSemitones) noexcept;
@@ -47,13 +57,14 @@ class TimeStretcher {
   size_t getRequiredFrameCount(size_t outputFrameCount) const noexcept;
 
  private:
-  void renderBlock(FrameSource& source) noexcept;
+  void renderBlock(FrameSource& source, double stopPosition) noexcept;
 
   int outputSampleRate_;
   // Source frames per output frame at a speed of 1.
   double sampleRateRatio_ = 1;
-  RateRamp ramp_;
-  PhaseVocoder vocoder_;
+  VocoderStage vocoderStage_;
+  std::vector<StereoFrame> vocoderFrames_;
+  std::optional<VocoderThread> vocoderThread_;
   Resampler resampler_;
 
   // Rendering in blocks of one size makes the output independent of the caller's sizes.
