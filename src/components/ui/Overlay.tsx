@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -12,6 +12,7 @@ import { DARK_THEME, IMMERSIVE_THEME, ThemeContext, useTheme } from '@/theme/the
 import { ENTER_DURATION_MS, EXIT_DURATION_MS } from '@/theme/tokens';
 
 import { ToastHost } from './ToastHost';
+import { useModalSlot } from './useModalSlot';
 
 export interface OverlayProps {
   isOpen: boolean;
@@ -26,38 +27,60 @@ interface OverlayContentProps extends OverlayProps {
   renderContent(visibility: SharedValue<number>): ReactNode;
 }
 
-/** The modal layer under sheets and dialogs. It stays mounted until it has animated out. */
+/**
+ * The modal layer under sheets and dialogs. It stays mounted until it has animated out. An overlay
+ * waits for an earlier one to close, so one must not be nested in another.
+ */
 export function Overlay({ isOpen, onClose, onClosed, renderContent }: OverlayContentProps) {
   const screenTheme = useTheme();
   const theme = screenTheme === IMMERSIVE_THEME ? DARK_THEME : screenTheme;
   const visibility = useSharedValue(0);
-  const [isMounted, setIsMounted] = useState(isOpen);
-  if (isOpen && !isMounted) {
-    setIsMounted(true);
+  const [phase, setPhase] = useState<'closed' | 'open' | 'dismissing'>('closed');
+  const hasSlot = useModalSlot(phase !== 'closed');
+  if (isOpen && phase === 'closed') {
+    setPhase('open');
   }
 
-  const finishClosing = useEffectEvent(() => {
-    setIsMounted(false);
-    requestAnimationFrame(() => onClosed?.());
-  });
+  function finishClosing() {
+    setPhase('closed');
+    if (!isOpen) {
+      onClosed?.();
+    }
+  }
+
+  // iOS dismisses asynchronously, and is the only platform that calls `onDismiss`.
+  const dismissModal = useEffectEvent(() =>
+    hasSlot && Platform.OS === 'ios' ? setPhase('dismissing') : finishClosing(),
+  );
+
+  const isShown = isOpen && hasSlot;
+  useEffect(() => {
+    const duration = isShown ? ENTER_DURATION_MS : EXIT_DURATION_MS;
+    visibility.set(withTiming(isShown ? 1 : 0, { duration }));
+  }, [isShown, visibility]);
 
   useEffect(() => {
-    const duration = isOpen ? ENTER_DURATION_MS : EXIT_DURATION_MS;
-    visibility.set(withTiming(isOpen ? 1 : 0, { duration }));
-    if (isMounted && !isOpen) {
-      const timeout = setTimeout(() => finishClosing(), duration);
-      return () => clearTimeout(timeout);
+    if (isOpen || phase !== 'open') {
+      return undefined;
     }
-    return undefined;
-  }, [isOpen, isMounted, visibility]);
+    const timeout = setTimeout(() => dismissModal(), EXIT_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [isOpen, phase]);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
 
-  if (!isMounted) {
+  if (!hasSlot) {
     return null;
   }
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={phase === 'open'}
+      onRequestClose={onClose}
+      onDismiss={finishClosing}
+    >
       <ThemeContext value={theme}>
         <GestureHandlerRootView style={styles.fill}>
           <Animated.View

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
@@ -26,6 +27,7 @@ import { useImportFlow } from './useImportFlow';
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const hasTracks = useStore(useStores().library, (state) => state.tracks.length > 0);
   const { startImport, report, clearReport } = useImportFlow();
+  const isFocused = useIsFocused();
   const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
 
   return (
@@ -77,7 +79,8 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           { label: 'Add folder', icon: FolderPlus, onPress: () => startImport('directory') },
         ]}
       />
-      {report && <ImportReportSheet report={report} onClosed={clearReport} />}
+      {/* A covered screen cannot present a modal on iOS. */}
+      {report && isFocused && <ImportReportSheet report={report} onClosed={clearReport} />}
     </Screen>
   );
 }

@@ -1,0 +1,47 @@
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { Modal, Text } from 'react-native';
+
+import { StoresContext } from '@/hooks/useStores';
+import { createToastStore } from '@/stores/toastStore';
+
+import { Overlay } from './Overlay';
+
+const stores = { toasts: createToastStore() };
+
+function TwoOverlays({ isFirstOpen, isSecondOpen = false, onFirstClosed = () => undefined }) {
+  return (
+    <StoresContext value={stores}>
+      <Overlay
+        isOpen={isFirstOpen}
+        onClosed={onFirstClosed}
+        renderContent={() => <Text>First</Text>}
+      />
+      <Overlay isOpen={isSecondOpen} renderContent={() => <Text>Second</Text>} />
+    </StoresContext>
+  );
+}
+
+describe('Overlay', () => {
+  it('is presented only after an earlier overlay has closed', async () => {
+    render(<TwoOverlays isFirstOpen />);
+    screen.rerender(<TwoOverlays isFirstOpen isSecondOpen />);
+    expect(screen.queryByText('Second')).toBeNull();
+
+    screen.rerender(<TwoOverlays isFirstOpen={false} isSecondOpen />);
+    expect(await screen.findByText('Second')).toBeOnTheScreen();
+  });
+
+  it('calls onClosed only after iOS has dismissed the modal', async () => {
+    const didUpdate = jest.spyOn(Modal.prototype, 'componentDidUpdate').mockImplementation();
+    const onClosed = jest.fn();
+    render(<TwoOverlays isFirstOpen />);
+
+    screen.rerender(<TwoOverlays isFirstOpen={false} onFirstClosed={onClosed} />);
+    await waitFor(() => expect(screen.queryByText('First')).toBeNull());
+    didUpdate.mockRestore();
+    expect(onClosed).not.toHaveBeenCalled();
+
+    act(() => screen.UNSAFE_getByType(Modal).props.onDismiss());
+    expect(onClosed).toHaveBeenCalledTimes(1);
+  });
+});
