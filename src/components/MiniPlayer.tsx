@@ -10,6 +10,7 @@ import { getSound } from '@/domain/ambientSound';
 import { formatCount, joinDetails } from '@/domain/format';
 import type { Track } from '@/domain/track';
 import { useIsMixPlaying, useLayerCount, useMixLayers } from '@/hooks/useAmbientMix';
+import { usePosition } from '@/hooks/usePosition';
 import { useStores } from '@/hooks/useStores';
 import { useToasts } from '@/hooks/useToasts';
 import { useCurrentTrack, useEffectById } from '@/hooks/useTrack';
@@ -41,10 +42,7 @@ export function useMiniPlayerSpace(): number {
 
 function ProgressLine({ durationMs }: { durationMs: number }) {
   const styles = useStyles();
-  const percent = useStore(
-    useStores().player.position,
-    ({ positionMs }) => Math.round((positionMs / durationMs) * 400) / 4,
-  );
+  const percent = usePosition((positionMs) => Math.round((positionMs / durationMs) * 400) / 4);
   return <View style={[styles.progressLine, { width: `${percent}%` }]} />;
 }
 

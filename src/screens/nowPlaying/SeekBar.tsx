@@ -8,6 +8,7 @@ import { Slider } from '@/components/ui/Slider';
 import { formatCount, formatDuration, formatSpeed, joinDetails } from '@/domain/format';
 import { findSpanAt, getSegmentName, type Segment } from '@/domain/segment';
 import type { Track } from '@/domain/track';
+import { usePosition } from '@/hooks/usePosition';
 import { useSegments } from '@/hooks/useSegments';
 import { useStores } from '@/hooks/useStores';
 import { getActionColor } from '@/theme/effectColors';
@@ -40,7 +41,7 @@ function SegmentBadge({ segment }: { segment: Segment }) {
 
 export function SeekBar({ track }: { track: Track }) {
   const { player } = useStores();
-  const playedMs = useStore(player.position, (state) => state.positionMs);
+  const playedMs = usePosition((positionMs) => positionMs);
   const speed = useStore(player.playback, (state) => state.settings?.effect.speed ?? 1);
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const positionMs = draggedMs ?? playedMs;

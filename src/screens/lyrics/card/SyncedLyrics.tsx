@@ -1,5 +1,4 @@
 import { useCallback, useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import type { Lyrics } from '@/domain/lyrics';
 import {
@@ -9,6 +8,7 @@ import {
   type LyricsRow,
 } from '@/domain/lyricsRows';
 import { clamp } from '@/domain/math';
+import { usePosition } from '@/hooks/usePosition';
 import { useStores } from '@/hooks/useStores';
 
 import { FadingList } from './FadingList';
@@ -29,9 +29,7 @@ export function SyncedLyrics({ lyrics, durationMs, height, isCompact }: SyncedLy
   const { player } = useStores();
   const { lines, offsetMs } = lyrics;
   const rows = useMemo(() => createLyricsRows(lines), [lines]);
-  const activeTimeMs = useStore(player.position, ({ positionMs }) =>
-    findActiveTimeMs(rows, positionMs - offsetMs),
-  );
+  const activeTimeMs = usePosition((positionMs) => findActiveTimeMs(rows, positionMs - offsetMs));
   const activeIndex = rows.findIndex((row) => isRowActive(row, activeTimeMs));
   const { listProps, resumeFollowing } = useRowFollowing<LyricsRow>(
     Math.max(activeIndex, 0),

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { appendTap, type SyncTap } from '@/domain/lyricsSync';
+import { usePosition } from '@/hooks/usePosition';
 import { useStores } from '@/hooks/useStores';
 
 const UNDO_REWIND_MS = 3000;
@@ -16,9 +17,8 @@ export function useTapSync(trackId: string) {
   const lastTapMs = taps.at(-1)?.timeMs ?? 0;
   const isCurrent = useStore(player.playback, ({ queue }) => queue.currentId === trackId);
   const isPlaying = useStore(player.playback, (state) => state.isPlaying);
-  const isPastLastTap = useStore(
-    player.position,
-    ({ positionMs }) => positionMs >= lastTapMs - POSITION_TOLERANCE_MS,
+  const isPastLastTap = usePosition(
+    (positionMs) => positionMs >= lastTapMs - POSITION_TOLERANCE_MS,
   );
   const isPositioned = hasStarted && isCurrent && isPastLastTap;
 

@@ -1,20 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { describeSpan, type Span } from '@/domain/segment';
 import { formatTimecode } from '@/domain/timecode';
-import { useStores } from '@/hooks/useStores';
+import { usePosition } from '@/hooks/usePosition';
 
 import { useMirroredValue } from './useMirroredValue';
 import type { ViewportControls } from './useViewport';
 import { EDGE_PADDING } from './viewport';
 
 function PlayheadTime() {
-  const tenths = useStore(useStores().player.position, ({ positionMs }) =>
-    Math.floor(positionMs / 100),
-  );
+  const tenths = usePosition((positionMs) => Math.floor(positionMs / 100));
   return (
     <AppText testID="playhead-time" size={13} weight={600} isTabular>
       {formatTimecode(tenths * 100)}

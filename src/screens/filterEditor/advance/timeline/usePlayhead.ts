@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { subscribeToPosition } from '@/hooks/usePosition';
 import { useStores } from '@/hooks/useStores';
 import { ENTER_DURATION_MS } from '@/theme/tokens';
 
@@ -25,7 +26,7 @@ interface PlayheadOptions {
 
 /** Returns the playback position as a shared value, which updates without a render. */
 export function usePlayhead({ durationMs, viewport, isCurrent, shouldFollow }: PlayheadOptions) {
-  const { position } = useStores().player;
+  const { player } = useStores();
   const { current: currentViewport } = viewport;
   const playheadMs = useSharedValue(0);
 
@@ -33,12 +34,15 @@ export function usePlayhead({ durationMs, viewport, isCurrent, shouldFollow }: P
     if (!isCurrent) {
       return undefined;
     }
-    playheadMs.set(position.getState().positionMs);
-    return position.subscribe(({ positionMs }, { positionMs: previousMs }) => {
+    let previousMs = player.position.getState().positionMs;
+    playheadMs.set(previousMs);
+    return subscribeToPosition(player, () => {
+      const { positionMs } = player.position.getState();
       const isJump = Math.abs(positionMs - previousMs) > MAX_GLIDE_DISTANCE_MS;
+      previousMs = positionMs;
       playheadMs.set(isJump ? positionMs : withTiming(positionMs, GLIDE_TIMING));
     });
-  }, [position, playheadMs, isCurrent]);
+  }, [player, playheadMs, isCurrent]);
 
   useAnimatedReaction(
     () => playheadMs.get(),
