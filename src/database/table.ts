@@ -29,7 +29,7 @@ export function defineTable<Entity extends object>({
   primaryKey,
   booleanColumns = [],
 }: TableDefinition<Entity>): Table<Entity> {
-  function createRowStatement(command: 'INSERT' | 'REPLACE', entity: Entity): SqlStatement {
+  function createRowStatement(command: string, entity: Entity): SqlStatement {
     const columns = Object.keys(entity);
     const placeholders = columns.map(() => '?');
     return {
@@ -47,7 +47,7 @@ export function defineTable<Entity extends object>({
       return entity as Entity;
     },
     createInsert: (entity) => createRowStatement('INSERT', entity),
-    createReplace: (entity) => createRowStatement('REPLACE', entity),
+    createReplace: (entity) => createRowStatement('INSERT OR REPLACE', entity),
     createUpdate(key, changes) {
       const assignments = Object.keys(changes).map((column) => `${column} = ?`);
       return {

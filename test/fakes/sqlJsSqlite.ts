@@ -1,7 +1,7 @@
 import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 
 import { AppError, getErrorDetail } from '@/domain/errors';
-import type { Sqlite, SqlRow } from '@/services/sqlite/sqlite';
+import type { Sqlite, SqlRow, SqlStatement, SqlValue } from '@/services/sqlite/sqlite';
 
 export interface DatabaseStorage {
   load(): Uint8Array | null;
@@ -10,6 +10,12 @@ export interface DatabaseStorage {
 }
 
 let sqlJsPromise: Promise<SqlJsStatic> | undefined;
+
+/** Like react-native-sqlite-storage on Android, which keeps types for only three commands. */
+function getBoundValues({ sql, parameters = [] }: SqlStatement): SqlValue[] {
+  const keepsTypes = /^\s*(insert|update|delete)\s/i.test(sql);
+  return keepsTypes ? parameters : parameters.map((value) => String(value ?? ''));
+}
 
 /** A real SQLite in memory, which `storage` can persist. */
 export function createSqlJsSqlite(storage?: DatabaseStorage): Sqlite {
@@ -52,7 +58,7 @@ export function createSqlJsSqlite(storage?: DatabaseStorage): Sqlite {
       connection.run('BEGIN');
       try {
         // With parameters, sql.js runs only the first statement of `sql`, as the phone does.
-        statements.forEach(({ sql, parameters = [] }) => connection.run(sql, parameters));
+        statements.forEach((statement) => connection.run(statement.sql, getBoundValues(statement)));
         connection.run('COMMIT');
       } catch (error) {
         connection.run('ROLLBACK');

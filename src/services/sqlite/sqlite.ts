@@ -12,6 +12,9 @@ export interface Sqlite {
   open(): Promise<void>;
   /** Android binds the parameters of a query as text, hence the type. */
   query(sql: string, parameters?: string[]): Promise<SqlRow[]>;
-  /** Runs the statements in one transaction, and rolls all of them back when one fails. */
+  /**
+   * Runs the statements in one transaction, and rolls all of them back when one fails. One with
+   * parameters must start with INSERT, UPDATE or DELETE: for any other, Android binds null as ''.
+   */
   executeBatch(statements: SqlStatement[]): Promise<void>;
 }
