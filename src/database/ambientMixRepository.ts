@@ -9,10 +9,14 @@ import {
 import { isKnownSound } from '@/domain/ambientSound';
 
 import type { Database } from './database';
+import { parseJsonColumn } from './parseJsonColumn';
 import { savePreference, selectPreference } from './preferenceRepository';
 import { defineTable } from './table';
 
 const MASTER_VOLUME_ID = 'ambientMasterVolume';
+
+const volumeSchema = z.number().min(0).max(1);
+const layersSchema = z.array(z.object({ soundId: z.string(), volume: volumeSchema }));
 
 const ambientLayers = defineTable<AmbientLayer & { active: boolean }>({
   name: 'ambientLayers',
@@ -34,7 +38,7 @@ function parseLayers(storedLayers: AmbientLayer[]): AmbientLayer[] {
 export async function selectCurrentMix(database: Database): Promise<Mix> {
   const [rows, masterVolume] = await Promise.all([
     database.query('SELECT * FROM ambientLayers ORDER BY rowid'),
-    selectPreference(database, MASTER_VOLUME_ID, z.number().min(0).max(1)),
+    selectPreference(database, MASTER_VOLUME_ID, volumeSchema),
   ]);
   const storedLayers = rows.map(ambientLayers.parseRow);
   return {
@@ -59,7 +63,7 @@ export async function selectSavedMixes(database: Database): Promise<SavedMix[]> 
   return rows.map(ambientMixes.parseRow).map(({ id, name, layersJson }) => ({
     id,
     name,
-    layers: parseLayers(JSON.parse(layersJson)),
+    layers: parseLayers(parseJsonColumn(layersJson, layersSchema) ?? []),
   }));
 }
 

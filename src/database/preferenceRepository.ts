@@ -1,6 +1,7 @@
 import type { ZodType } from 'zod';
 
 import type { Database } from './database';
+import { parseJsonColumn } from './parseJsonColumn';
 import { defineTable } from './table';
 
 const preferences = defineTable<{ id: string; json: string }>({
@@ -15,10 +16,7 @@ export async function selectPreference<Value>(
   schema: ZodType<Value>,
 ): Promise<Value | null> {
   const [row] = await database.query('SELECT * FROM preferences WHERE id = ?', [id]);
-  if (!row) {
-    return null;
-  }
-  return schema.safeParse(JSON.parse(preferences.parseRow(row).json)).data ?? null;
+  return row ? parseJsonColumn(preferences.parseRow(row).json, schema) : null;
 }
 
 export function savePreference(database: Database, id: string, value: unknown): Promise<void> {
