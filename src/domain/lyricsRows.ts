@@ -1,3 +1,4 @@
+import { countLeadingItems } from './binarySearch';
 import type { LyricsLine } from './lyricsParser';
 
 /** One interval between position events, so that a line is never highlighted late. */
@@ -33,17 +34,8 @@ export function createLyricsRows(lines: LyricsLine[]): LyricsRow[] {
 
 /** Returns the time of the rows that are current at `positionMs`, or null before the first. */
 export function findActiveTimeMs(rows: LyricsRow[], positionMs: number): number | null {
-  let lowIndex = 0;
-  let highIndex = rows.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if ((rows[middleIndex]?.timeMs ?? 0) <= positionMs + LOOKAHEAD_MS) {
-      lowIndex = middleIndex + 1;
-    } else {
-      highIndex = middleIndex;
-    }
-  }
-  return rows[lowIndex - 1]?.timeMs ?? null;
+  const startedCount = countLeadingItems(rows, (row) => row.timeMs <= positionMs + LOOKAHEAD_MS);
+  return rows[startedCount - 1]?.timeMs ?? null;
 }
 
 export function isRowActive(row: LyricsRow, activeTimeMs: number | null): boolean {

@@ -22,11 +22,15 @@ function getCurrentIndex(queue: Queue): number {
   return queue.currentId === null ? -1 : queue.trackIds.indexOf(queue.currentId);
 }
 
-export function shuffleIds(trackIds: string[]): string[] {
-  return trackIds
-    .map((id) => ({ id, rank: Math.random() }))
-    .sort((first, second) => first.rank - second.rank)
-    .map(({ id }) => id);
+/** The inside-out Fisher-Yates shuffle. */
+function shuffleIds(trackIds: string[]): string[] {
+  const shuffledIds: string[] = [];
+  trackIds.forEach((trackId, index) => {
+    const randomIndex = Math.floor(Math.random() * (index + 1));
+    shuffledIds.push(shuffledIds[randomIndex] ?? trackId);
+    shuffledIds[randomIndex] = trackId;
+  });
+  return shuffledIds;
 }
 
 /** Turning shuffle on puts the current track first, so that every other track is still to come. */

@@ -1,3 +1,4 @@
+import { countLeadingItems } from './binarySearch';
 import { NO_EFFECT_NAME, SKIP_NAME, type Effect } from './effect';
 import { getErrorCodeMessage } from './errorMessages';
 import { MAX_SEGMENT_COUNT } from './limits';
@@ -95,20 +96,8 @@ export function sortSpans<Item extends Span>(spans: Item[]): Item[] {
 /** Binary search; `spans` are in time order and do not overlap. */
 export function findSpanAt<Item extends Span>(spans: Item[], timeMs: number): Item | null {
   'worklet';
-  let lowIndex = 0;
-  let highIndex = spans.length - 1;
-  while (lowIndex <= highIndex) {
-    const middleIndex = (lowIndex + highIndex) >> 1;
-    const span = spans[middleIndex] as Item;
-    if (timeMs < span.startMs) {
-      highIndex = middleIndex - 1;
-    } else if (timeMs >= span.endMs) {
-      lowIndex = middleIndex + 1;
-    } else {
-      return span;
-    }
-  }
-  return null;
+  const span = spans[countLeadingItems(spans, ({ endMs }) => endMs <= timeMs)];
+  return span && span.startMs <= timeMs ? span : null;
 }
 
 /**

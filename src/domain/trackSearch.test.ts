@@ -1,4 +1,10 @@
-import { createTrackKeys, searchTracks, sortTracks } from './trackSearch';
+import {
+  createTrackKeys,
+  insertSortedTracks,
+  replaceSortedTrack,
+  searchTracks,
+  sortTracks,
+} from './trackSearch';
 
 function createTrack(title, fields = {}) {
   const tags = { title, artist: null, album: null, ...fields };
@@ -21,6 +27,28 @@ describe('sortTracks', () => {
   it('sorts the newest track first', () => {
     const tracks = [createTrack('A', { addedAt: 1 }), createTrack('B', { addedAt: 2 })];
     expect(getTitles(sortTracks(tracks, 'recent'))).toEqual(['B', 'A']);
+  });
+});
+
+describe('insertSortedTracks', () => {
+  it('gives the order of a full sort', () => {
+    const tracks = ['B', 'D'].map((title) => createTrack(title));
+    const newTracks = ['E', 'A', 'C'].map((title) => createTrack(title));
+    expect(getTitles(insertSortedTracks(tracks, newTracks, 'title')).join('')).toBe('ABCDE');
+  });
+});
+
+describe('replaceSortedTrack', () => {
+  const tracks = ['A', 'A', 'B'].map((title) => createTrack(title));
+
+  it('keeps the index among equal tracks when no sort key changes', () => {
+    const newTrack = { ...tracks[0], balanceL: 0 };
+    expect(replaceSortedTrack(tracks, tracks[0], newTrack, 'title').indexOf(newTrack)).toBe(0);
+  });
+
+  it('moves a renamed track', () => {
+    const result = replaceSortedTrack(tracks, tracks[0], createTrack('C'), 'title');
+    expect(getTitles(result)).toEqual(['A', 'B', 'C']);
   });
 });
 

@@ -1,3 +1,4 @@
+import { countLeadingItems } from './binarySearch';
 import type { Track } from './track';
 
 export const TRACK_SORT_ORDERS = ['recent', 'title', 'artist', 'album', 'duration'] as const;
@@ -20,8 +21,8 @@ const CHARACTER_REPLACEMENTS: Record<string, string> = {
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(CHARACTER_REPLACEMENTS).join('')}]`, 'g');
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 const PADDED_NUMBER_LENGTH = 10;
-/** Sorts after every letter, so that tracks without the tag come last. */
-const ABSENT_TAG_KEY = '\uffee';
+/** Sorts after every letter and emoji, in SQLite's UTF-8 order and in JavaScript's UTF-16 order. */
+const ABSENT_TAG_KEY = '\u{10ffff}';
 
 /** Removes differences of case and accents. */
 export function normalizeText(text: string): string {
@@ -59,21 +60,56 @@ function compareKeys(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
+function compareTitles(first: Track, second: Track): number {
+  return compareKeys(first.titleKey, second.titleKey);
+}
+
+function compareAlbums(first: Track, second: Track): number {
+  return compareKeys(first.albumKey, second.albumKey) || compareTitles(first, second);
+}
+
 const COMPARATORS: Record<TrackSortOrder, (first: Track, second: Track) => number> = {
-  recent: (first, second) => second.addedAt - first.addedAt,
-  title: () => 0,
+  recent: (first, second) => second.addedAt - first.addedAt || compareTitles(first, second),
+  title: compareTitles,
   artist: (first, second) =>
-    compareKeys(first.artistKey, second.artistKey) || compareKeys(first.albumKey, second.albumKey),
-  album: (first, second) => compareKeys(first.albumKey, second.albumKey),
-  duration: (first, second) => first.durationMs - second.durationMs,
+    compareKeys(first.artistKey, second.artistKey) || compareAlbums(first, second),
+  album: compareAlbums,
+  duration: (first, second) => first.durationMs - second.durationMs || compareTitles(first, second),
 };
 
-/** Ties are broken by title. */
-export function sortTracks(tracks: Iterable<Track>, order: TrackSortOrder): Track[] {
-  const compareTracks = COMPARATORS[order];
-  return [...tracks].sort(
-    (first, second) => compareTracks(first, second) || compareKeys(first.titleKey, second.titleKey),
-  );
+export function sortTracks(tracks: Track[], order: TrackSortOrder): Track[] {
+  return tracks.slice().sort(COMPARATORS[order]);
+}
+
+/** Adds `newTracks` by binary search, each after the tracks that compare equal to it. */
+export function insertSortedTracks(
+  sortedTracks: Track[],
+  newTracks: Track[],
+  order: TrackSortOrder,
+): Track[] {
+  const tracks = sortedTracks.slice();
+  for (const track of newTracks) {
+    const index = countLeadingItems(tracks, (other) => COMPARATORS[order](other, track) <= 0);
+    tracks.splice(index, 0, track);
+  }
+  return tracks;
+}
+
+/** Moves the track only when `newTrack` sorts differently from `oldTrack`. */
+export function replaceSortedTrack(
+  sortedTracks: Track[],
+  oldTrack: Track,
+  newTrack: Track,
+  order: TrackSortOrder,
+): Track[] {
+  const tracks = sortedTracks.slice();
+  const index = tracks.indexOf(oldTrack);
+  if (COMPARATORS[order](oldTrack, newTrack) === 0) {
+    tracks[index] = newTrack;
+    return tracks;
+  }
+  tracks.splice(index, 1);
+  return insertSortedTracks(tracks, [newTrack], order);
 }
 
 /** Keeps the tracks whose title, artist and album together contain every word of `query`. */

@@ -1,3 +1,4 @@
+import { findSpanAt } from '@/domain/segment';
 import type { AudioEngine } from '@/services/audioEngine/audioEngine';
 import type {
   MediaCommand,
@@ -52,10 +53,7 @@ export function connectMediaSession(options: ControllerOptions): () => void {
     }
     const { durationMs, ...labels } = item;
     const { positionMs } = player.position.getState();
-    const segment = settings.segments.find(
-      ({ startMs, endMs }) => startMs <= positionMs && positionMs < endMs,
-    );
-    const { speed } = (segment ?? settings).effect;
+    const { speed } = (findSpanAt(settings.segments, positionMs) ?? settings).effect;
     return { ...labels, timeline: { durationMs, positionMs, speed }, isPlaying };
   }
 

@@ -1,8 +1,10 @@
 import {
+  addTracks,
   flushPromises,
   getCurrentTitle,
   restartStores,
   startPlaying,
+  startStores,
 } from '@test/support/testStores';
 
 const isPlaying = (app) => app.stores.player.playback.getState().isPlaying;
@@ -20,6 +22,22 @@ function skipWholeTracks(app, tracks) {
     [{ id, trackId: id, effectId: null, isSkip: true, startMs: 0, endMs: durationMs }],
   ]);
   app.stores.segments.setState({ segmentsByTrackId: new Map(entries) });
+}
+
+/** Plays the first of 20 tracks, and returns the titles of those whose fields `action` reads. */
+async function listVisitedTitles(action) {
+  const app = await startPlaying([...'ABCDEFGHIJKLMNOPQRST']);
+  const visitedTitles = new Set();
+  for (const track of app.tracks) {
+    const fields = { ...track };
+    for (const key of Object.keys(fields)) {
+      const get = () => visitedTitles.add(fields.title) && fields[key];
+      Object.defineProperty(track, key, { get });
+    }
+  }
+  await action(app.stores);
+  await flushPromises();
+  return [...visitedTitles].sort();
 }
 
 describe('playTrack', () => {
@@ -42,6 +60,16 @@ describe('playTrack', () => {
       code: 'FILE_NOT_FOUND',
     });
     expect([getCurrentTitle(app), isPlaying(app)]).toEqual(['A', true]);
+  });
+
+  it('does not wait until a run of missing tracks has been checked', async () => {
+    const app = await startStores();
+    const tracks = await addTracks(app, [...'ABCDEFGHIJ']);
+    tracks.slice(1, -1).forEach(({ uri }) => app.services.mediaFiles.makeMissing(uri));
+    const trackIds = tracks.map((track) => track.id);
+    await app.stores.playerActions.playTrack(trackIds[0], trackIds);
+    await app.stores.playerActions.playTrack(trackIds[9], trackIds);
+    expect(app.stores.library.getState().tracksById.get(trackIds[8]).isMissing).toBe(false);
   });
 
   it('ends on the last of several quick taps, with no descriptor left open', async () => {
@@ -72,6 +100,16 @@ describe('the end of a track', () => {
     await endTrack(app);
     expect(getCurrentTitle(app)).toBe('B');
     expect(app.services.audioEngine.getCalls('loadTrack')).toHaveLength(1);
+  });
+
+  it('passes over a track that left the queue during the transition', async () => {
+    const app = await startPlaying(['A', 'B', 'C']);
+    const releaseNextLoad = app.services.audioEngine.holdNextCall('setNextTrack');
+    await app.stores.playerActions.removeFromQueue(app.tracks[1].id);
+    await endTrack(app);
+    releaseNextLoad();
+    await flushPromises();
+    expect([getCurrentTitle(app), app.services.audioEngine.state.isPlaying]).toEqual(['C', true]);
   });
 
   it('stops at the start of the last track', async () => {
@@ -115,6 +153,12 @@ describe('the end of a track', () => {
   });
 });
 
+describe('skipToNext', () => {
+  it('does not visit the rest of the queue', async () => {
+    expect(await listVisitedTitles(({ player }) => player.skipToNext())).toEqual(['A', 'B', 'C']);
+  });
+});
+
 describe('skipToPrevious', () => {
   it.each([
     [2900, 'A'],
@@ -136,7 +180,15 @@ describe('removing the playing track from the library', () => {
     expect([getCurrentTitle(app), isPlaying(app)]).toEqual(['B', true]);
   });
 
-  it('unloads the engine when no track follows', async () => {
+  it('keeps the earlier tracks queued, paused, when it was the last one', async () => {
+    const app = await startPlaying(['A', 'B']);
+    await app.stores.player.skipToNext();
+    await app.stores.library.getState().deleteTrack(app.tracks[1].id);
+    await flushPromises();
+    expect([getCurrentTitle(app), isPlaying(app)]).toEqual(['A', false]);
+  });
+
+  it('unloads the engine when no track is left', async () => {
     const app = await startPlaying(['A']);
     await app.stores.library.getState().deleteTrack(app.tracks[0].id);
     await flushPromises();
@@ -158,6 +210,11 @@ describe('selectEffect', () => {
     await Promise.all(['radio', null, 'radio'].map(app.stores.playerActions.selectEffect));
     const sentValues = app.services.audioEngine.getCalls('setEffect').map(([{ radio }]) => radio);
     expect(sentValues).toEqual([true, false, true]);
+  });
+
+  it('does not visit the rest of the library', async () => {
+    const selectRadio = ({ playerActions }) => playerActions.selectEffect('radio');
+    expect(await listVisitedTitles(selectRadio)).toEqual(['A', 'B']);
   });
 
   it('reverts the sound when the save fails', async () => {
@@ -206,5 +263,13 @@ describe('a restart', () => {
     expect(app.services.audioEngine.getCalls('loadTrack')).toMatchObject([
       [{ balanceL: 0.25 }, 42_000],
     ]);
+  });
+});
+
+describe('startPlayback', () => {
+  it('plays the track that a pending Next loads', async () => {
+    const app = await restartStores(await startPlaying(['A', 'B']));
+    await Promise.all([app.stores.player.skipToNext(), app.stores.player.startPlayback()]);
+    expect([getCurrentTitle(app), app.services.audioEngine.state.isPlaying]).toEqual(['B', true]);
   });
 });

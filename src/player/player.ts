@@ -54,6 +54,7 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
   const previews = new Map<string, { settings: Partial<TrackSettings>; trackId?: string }>();
   // Loads run one at a time, so that each sees the queue that the previous one left.
   const runExclusive = pLimit(1);
+  let isNextLoadQueued = false;
 
   const getQueue = () => playback.getState().queue;
 
@@ -74,6 +75,7 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
   }
 
   async function loadNextTrack() {
+    isNextLoadQueued = false;
     if (!engineTracks.getCurrent()) {
       return;
     }
@@ -88,7 +90,11 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
         }
         return;
       } catch {
-        // An unreadable track is passed over; tapping it reports the cause.
+        // An unreadable track is passed over; tapping it reports the cause. Marking one as missing
+        // queues this function again, so that a run of them does not hold up the user's commands.
+        if (isNextLoadQueued) {
+          return;
+        }
       }
     }
     await engineTracks.clearNext();
@@ -97,7 +103,10 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
   /** Brings the engine up to date after a change of the queue or of anything in the catalog. */
   function synchronizeEngine() {
     applyCurrentSettings();
-    runExclusive(loadNextTrack).catch(errors.emit);
+    if (!isNextLoadQueued) {
+      isNextLoadQueued = true;
+      runExclusive(loadNextTrack).catch(errors.emit);
+    }
   }
 
   /** A file that cannot be opened leaves the playing track and the queue as they are. */
@@ -115,10 +124,12 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
 
   /** Resolves to false when none of `trackIds` could be loaded. */
   async function loadFirstPlayable(trackIds: string[]): Promise<boolean> {
-    for (const trackId of trackIds.filter(catalog.isTrackPlayable)) {
+    for (const trackId of trackIds) {
       try {
-        await loadTrack(trackId, getQueue);
-        return true;
+        if (catalog.isTrackPlayable(trackId)) {
+          await loadTrack(trackId, getQueue);
+          return true;
+        }
       } catch (error) {
         if (getErrorCode(error) !== 'FILE_NOT_FOUND') {
           errors.emit(error);
@@ -162,22 +173,51 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
   }
 
   function handleEnded({ playbackId, nextPlaybackId }: EndedEvent) {
-    const isCurrent = () => playbackId === engineTracks.getCurrent()?.playbackId;
-    if (!isCurrent()) {
+    if (playbackId !== engineTracks.getCurrent()?.playbackId) {
       return;
     }
-    if (nextPlaybackId === null) {
-      runExclusive(async () => {
-        if (isCurrent()) {
-          await advanceOrStop(getAutomaticFollowingIds(getQueue()));
-        }
-      }).catch(errors.emit);
+    const nextId = nextPlaybackId === null ? null : engineTracks.advanceTo(nextPlaybackId)?.trackId;
+    // The engine may have continued with a track that has just left the queue.
+    if (nextId && getQueue().trackIds.includes(nextId)) {
+      position.setState({ positionMs: 0 });
+      playback.setState({ queue: { ...getQueue(), currentId: nextId } });
+      synchronizeEngine();
       return;
     }
-    const currentId = engineTracks.advanceTo(nextPlaybackId)?.trackId ?? null;
-    position.setState({ positionMs: 0 });
-    playback.setState({ queue: { ...getQueue(), currentId } });
-    synchronizeEngine();
+    if (nextPlaybackId !== null) {
+      engineTracks.unloadTracks();
+    }
+    const endedTrack = engineTracks.getCurrent();
+    runExclusive(async () => {
+      if (engineTracks.getCurrent() === endedTrack) {
+        await advanceOrStop(getAutomaticFollowingIds(getQueue()));
+      }
+    }).catch(errors.emit);
+  }
+
+  /** Replaces the queue with one that lacks the current track. */
+  async function leaveCurrentTrack(queue: Queue) {
+    const remainingIds = new Set(queue.trackIds);
+    const followingIds = getFollowingIds(getQueue()).filter((id) => remainingIds.has(id));
+    let isLoaded = await loadFirstPlayable(followingIds);
+    if (!isLoaded) {
+      pausePlayback();
+      isLoaded = await loadFirstPlayable(queue.trackIds);
+    }
+    if (isLoaded) {
+      playback.setState({ queue: { ...queue, currentId: getQueue().currentId } });
+    } else {
+      engineTracks.unloadTracks();
+      playback.setState({ queue: { ...EMPTY_QUEUE, repeatMode: queue.repeatMode } });
+    }
+  }
+
+  /** Loads the queue's current track where it was, unless an earlier command has loaded one. */
+  async function loadCurrentTrack() {
+    const { currentId } = getQueue();
+    if (currentId !== null && !engineTracks.getCurrent()) {
+      await loadTrack(currentId, getQueue, position.getState().positionMs);
+    }
   }
 
   engine.onEnded(handleEnded);
@@ -225,12 +265,11 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
     },
 
     async startPlayback() {
-      const { currentId } = getQueue();
       if (engineTracks.getCurrent()) {
         playback.setState({ isPlaying: true });
         engine.startPlayback();
-      } else if (currentId !== null) {
-        await loadPlaying(() => loadTrack(currentId, getQueue, position.getState().positionMs));
+      } else if (getQueue().currentId !== null) {
+        await loadPlaying(loadCurrentTrack);
       }
     },
 
@@ -244,20 +283,15 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
         }
       }),
 
-    /** When `update` removes the current track, playback moves on to the one that followed it. */
+    /**
+     * When `update` removes the current track, playback moves on to the one that followed it, or
+     * else pauses at the start of the queue.
+     */
     updateQueue: (update: (queue: Queue) => Queue) =>
       runExclusive(async () => {
-        const followingIds = getFollowingIds(getQueue());
         const queue = update(getQueue());
         if (queue.currentId === null && getQueue().currentId !== null) {
-          const remainingIds = new Set(queue.trackIds);
-          if (await loadFirstPlayable(followingIds.filter((id) => remainingIds.has(id)))) {
-            playback.setState({ queue: { ...queue, currentId: getQueue().currentId } });
-          } else {
-            engineTracks.unloadTracks();
-            const emptyQueue = { ...EMPTY_QUEUE, repeatMode: queue.repeatMode };
-            playback.setState({ queue: emptyQueue, isPlaying: false });
-          }
+          await leaveCurrentTrack(queue);
         } else {
           playback.setState({ queue });
         }

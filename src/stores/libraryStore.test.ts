@@ -1,6 +1,8 @@
 import { getCoverPath } from '@/features/covers/coverFiles';
 import { addTracks, restartStores, startStores } from '@test/support/testStores';
 
+import { loadLibraryStore } from './libraryStore';
+
 describe('loadLibraryStore', () => {
   it('loads every track of a library that exceeds the first page', async () => {
     const app = await startStores();
@@ -10,6 +12,21 @@ describe('loadLibraryStore', () => {
     );
     const { tracks, isComplete } = (await restartStores(app)).stores.library.getState();
     expect([tracks.length, isComplete]).toEqual([100, true]);
+  });
+});
+
+describe('waitUntilComplete', () => {
+  it('queries again after a failure', async () => {
+    const app = await startStores();
+    await addTracks(
+      app,
+      Array.from({ length: 50 }, (_, index) => `Track ${index}`),
+    );
+    const library = await loadLibraryStore(app.stores, app.stores.settings);
+    jest.spyOn(app.services.sqlite, 'query').mockRejectedValueOnce(new Error('database is locked'));
+    await expect(library.getState().waitUntilComplete()).rejects.toThrow();
+    await library.getState().waitUntilComplete();
+    expect(library.getState().tracks).toHaveLength(50);
   });
 });
 
@@ -59,5 +76,14 @@ describe('checkTrackFile', () => {
     app.services.mediaFiles.makeMissing(track.uri);
     await app.stores.library.getState().checkTrackFile(track.id);
     expect(app.stores.library.getState().tracks[0].isMissing).toBe(true);
+  });
+
+  it('clears the mark when access to the file is back', async () => {
+    const app = await startStores();
+    const [track] = await addTracks(app, ['A']);
+    jest.spyOn(app.services.mediaFiles, 'hasFile').mockResolvedValueOnce(false);
+    await app.stores.library.getState().checkTrackFile(track.id);
+    await app.stores.library.getState().checkTrackFile(track.id);
+    expect(app.stores.library.getState().tracks[0].isMissing).toBe(false);
   });
 });

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import * as repository from '@/database/trackRepository';
 import { AppError, getErrorCode } from '@/domain/errors';
 import type { Track } from '@/domain/track';
-import { sortTracks } from '@/domain/trackSearch';
+import { insertSortedTracks, replaceSortedTrack, sortTracks } from '@/domain/trackSearch';
 import { deleteCover } from '@/features/covers/coverFiles';
 import type { FileSource } from '@/services/audioEngine/audioEngine';
 
@@ -32,11 +32,15 @@ export interface LibraryState {
   clearEffectReferences(effectId: string): void;
   /** Opens the track's file for the engine, and records whether it is missing. */
   openTrackFile(trackId: string): Promise<FileSource>;
-  /** Records whether the track's file is missing. Does nothing when called again for a track. */
+  /** Records whether the track's file is missing. A file that was found is not checked again. */
   checkTrackFile(trackId: string): Promise<void>;
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
+
+function indexTracks(tracks: Track[]) {
+  return { tracks, tracksById: new Map(tracks.map((track) => [track.id, track])) };
+}
 
 export async function loadLibraryStore(
   { database, services, trackFiles }: StoreContext,
@@ -48,24 +52,20 @@ export async function loadLibraryStore(
   const checkedTrackIds = new Set<string>();
   let completion: Promise<void> | null = null;
 
-  function indexTracks(tracks: Track[]) {
-    const sortedTracks = sortTracks(tracks, getSortOrder());
-    return { tracks: sortedTracks, tracksById: new Map(tracks.map((track) => [track.id, track])) };
-  }
-
-  function publishTracks(update: (tracks: Track[]) => Track[]) {
-    store.setState((state) => indexTracks(update(state.tracks)));
-  }
-
   async function loadAllTracks() {
     if (!store.getState().isComplete) {
-      const tracks = await repository.selectTracks(database, getSortOrder());
-      store.setState({ ...indexTracks(tracks), isComplete: true });
+      const order = getSortOrder();
+      const tracks = await repository.selectTracks(database, order);
+      const sortedTracks = order === getSortOrder() ? tracks : sortTracks(tracks, getSortOrder());
+      store.setState({ ...indexTracks(sortedTracks), isComplete: true });
     }
   }
 
   function waitUntilComplete() {
-    completion ??= loadAllTracks();
+    completion ??= loadAllTracks().catch((error: unknown) => {
+      completion = null;
+      throw error;
+    });
     return completion;
   }
 
@@ -73,43 +73,34 @@ export async function loadLibraryStore(
     return store.getState().tracksById.get(trackId);
   }
 
+  /** The change is already saved, so a file that cannot be cleaned up must not fail it. */
   async function releaseUnusedFiles({ uri, coverUri }: Track) {
     const { tracks } = store.getState();
     if (!tracks.some((track) => track.uri === uri)) {
       const remainingUris = tracks.map((track) => track.uri);
-      await trackFiles.releaseFile(uri, remainingUris);
+      await trackFiles.releaseFile(uri, remainingUris).catch(console.warn);
     }
     if (coverUri !== null && !tracks.some((track) => track.coverUri === coverUri)) {
-      await deleteCover(services.fileSystem, coverUri);
+      await deleteCover(services.fileSystem, coverUri).catch(console.warn);
     }
   }
 
-  /** Persists a change of one track, publishes it, then releases what the old version used. */
-  async function changeTrack(
-    trackId: string,
-    persist: () => Promise<void>,
-    update: (track: Track) => Track[],
-  ) {
+  /** Runs on every tap of an effect chip, so it copies the collections without visiting tracks. */
+  async function updateTrack(trackId: string, changes: Partial<Track>) {
     await waitUntilComplete();
-    await persist();
-    const previousTrack = getTrack(trackId);
-    if (previousTrack) {
-      publishTracks((tracks) => [
-        ...tracks.slice(0, tracks.indexOf(previousTrack)),
-        ...update(previousTrack),
-        ...tracks.slice(tracks.indexOf(previousTrack) + 1),
-      ]);
-      // The change is saved, so a file that cannot be cleaned up must not report it as failed.
-      await releaseUnusedFiles(previousTrack).catch(console.warn);
+    await repository.updateTrack(database, trackId, changes);
+    const oldTrack = getTrack(trackId);
+    if (!oldTrack) {
+      return;
     }
-  }
-
-  function updateTrack(trackId: string, changes: Partial<Track>) {
-    return changeTrack(
-      trackId,
-      () => repository.updateTrack(database, trackId, changes),
-      (track) => [{ ...track, ...changes }],
-    );
+    const newTrack = { ...oldTrack, ...changes };
+    store.setState(({ tracks, tracksById }) => ({
+      tracks: replaceSortedTrack(tracks, oldTrack, newTrack, getSortOrder()),
+      tracksById: new Map(tracksById).set(trackId, newTrack),
+    }));
+    if (newTrack.uri !== oldTrack.uri || newTrack.coverUri !== oldTrack.coverUri) {
+      await releaseUnusedFiles(oldTrack);
+    }
   }
 
   /** The flag is only a hint for lists, so a failure to store it must not stop playback. */
@@ -129,20 +120,29 @@ export async function loadLibraryStore(
     async insertTracks(importedTracks) {
       await waitUntilComplete();
       await repository.insertTracks(database, importedTracks);
-      publishTracks((tracks) => [...tracks, ...importedTracks.map(({ track }) => track)]);
+      const newTracks = importedTracks.map(({ track }) => track);
+      const tracksById = new Map(store.getState().tracksById);
+      newTracks.forEach((track) => tracksById.set(track.id, track));
+      const tracks = insertSortedTracks(store.getState().tracks, newTracks, getSortOrder());
+      store.setState({ tracks, tracksById });
     },
 
-    deleteTrack: (trackId) =>
-      changeTrack(
-        trackId,
-        () => repository.deleteTrack(database, trackId),
-        () => [],
-      ),
+    async deleteTrack(trackId) {
+      await waitUntilComplete();
+      await repository.deleteTrack(database, trackId);
+      const oldTrack = getTrack(trackId);
+      if (oldTrack) {
+        store.setState(({ tracks }) => indexTracks(tracks.filter((track) => track !== oldTrack)));
+        await releaseUnusedFiles(oldTrack);
+      }
+    },
 
     clearEffectReferences: (effectId) =>
-      publishTracks((tracks) =>
-        tracks.map((track) =>
-          track.activeEffectId === effectId ? { ...track, activeEffectId: null } : track,
+      store.setState(({ tracks }) =>
+        indexTracks(
+          tracks.map((track) =>
+            track.activeEffectId === effectId ? { ...track, activeEffectId: null } : track,
+          ),
         ),
       ),
 
@@ -163,7 +163,7 @@ export async function loadLibraryStore(
 
     async checkTrackFile(trackId) {
       const track = getTrack(trackId);
-      if (track && !checkedTrackIds.has(trackId)) {
+      if (track && (track.isMissing || !checkedTrackIds.has(trackId))) {
         checkedTrackIds.add(trackId);
         await recordMissing(track, !(await limitFileChecks(() => trackFiles.hasFile(track.uri))));
       }

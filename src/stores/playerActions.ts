@@ -5,7 +5,6 @@ import {
   moveQueueTrack,
   REPEAT_MODES,
   setQueueShuffle,
-  shuffleIds,
   type Queue,
 } from '@/domain/queue';
 import type { Track } from '@/domain/track';
@@ -67,7 +66,8 @@ export function createPlayerActions(player: Player, { library, effects }: Catalo
 
     async playShuffled(trackIds: string[]) {
       const { tracksById } = library.getState();
-      const firstId = shuffleIds(trackIds).find((id) => !tracksById.get(id)?.isMissing);
+      const presentIds = trackIds.filter((id) => !tracksById.get(id)?.isMissing);
+      const firstId = presentIds[Math.floor(Math.random() * presentIds.length)];
       if (firstId !== undefined) {
         await player.playTrack(firstId, createQueue(firstId, trackIds, true));
       }
