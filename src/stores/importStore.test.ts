@@ -27,6 +27,27 @@ describe('pickAndImport with files', () => {
     expect(getTracks(await restartStores(app))).toMatchObject([{ title, artist: 'AC/DC' }]);
   });
 
+  it('truncates a tag that would make the row unreadable on Android', async () => {
+    await importFiles(app, [mediaFiles.addAudioFile('a.mp3', { comment: 'x'.repeat(100_000) })]);
+    expect(getTracks(app)[0].comment).toHaveLength(32_768);
+  });
+
+  it('leaves no descriptor open when the directory for a copy cannot be created', async () => {
+    mediaFiles.canRetainFiles = false;
+    const createDirectory = jest.spyOn(app.services.fileSystem, 'createDirectory');
+    createDirectory.mockResolvedValueOnce().mockRejectedValueOnce(new Error('ENOSPC'));
+    const result = await importFiles(app, [mediaFiles.addAudioFile('a.mp3')]);
+    expect([result.failures.length, app.services.disk.getOpenDescriptorCount()]).toEqual([1, 0]);
+  });
+
+  it('imports the other files when the check of a known file fails', async () => {
+    const knownFile = { ...mediaFiles.addAudioFile('a.mp3'), versionKey: 'a' };
+    await importFiles(app, [knownFile]);
+    jest.spyOn(mediaFiles, 'hasFile').mockRejectedValueOnce(new Error('provider crashed'));
+    const result = await importFiles(app, [knownFile, mediaFiles.addAudioFile('b.mp3')]);
+    expect(result).toMatchObject({ addedCount: 1, duplicateCount: 1 });
+  });
+
   it('uses the file name without its extension for a missing title', async () => {
     await importFiles(app, [mediaFiles.addAudioFile('Take 1.5.MP3')]);
     expect(getTracks(app)[0].title).toBe('Take 1.5');

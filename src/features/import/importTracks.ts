@@ -62,11 +62,16 @@ export async function importTracks(
     tracksByUri.set(track.uri, track);
   }
 
+  /** A failed check counts as a missing file, which the picked file then replaces. */
+  async function isFileAvailable({ isMissing, uri }: Track): Promise<boolean> {
+    return !isMissing && trackFiles.hasFile(uri).catch(() => false);
+  }
+
   /** Resolves to null, without reading it, for a file that is unchanged since its import. */
   async function readChangedCandidate(candidate: ImportCandidate) {
     const { versionKey } = candidate.file;
     const track = versionKey === undefined ? undefined : tracksByVersionKey.get(versionKey);
-    if (track && !track.isMissing && (await trackFiles.hasFile(track.uri))) {
+    if (track && (await isFileAvailable(track))) {
       result.duplicateCount += 1;
       return null;
     }
@@ -80,7 +85,7 @@ export async function importTracks(
       (track) => track.fileName === file.name && track.album === metadata.album,
     );
     for (const track of sameFileTrack ? [sameFileTrack] : sameAudioTracks) {
-      if (track.isMissing || !(await trackFiles.hasFile(track.uri))) {
+      if (!(await isFileAvailable(track))) {
         return { track, isMissing: true };
       }
     }
@@ -89,7 +94,7 @@ export async function importTracks(
 
   async function retainFile(uri: string, fileFormat: string): Promise<string> {
     const retainedUri = isAppUri(uri) ? null : await services.mediaFiles.retainFile(uri);
-    return retainedUri ?? trackFiles.storeCopy(await trackFiles.openFile(uri), fileFormat);
+    return retainedUri ?? trackFiles.storeCopy(uri, fileFormat);
   }
 
   /** Resolves to the track to insert, or to null when the library already has the file. */
@@ -124,7 +129,7 @@ export async function importTracks(
     } catch (error) {
       for (const { track } of importedTracks) {
         reportFailure({ fileName: track.fileName, code: getErrorCode(error) });
-        await trackFiles.releaseFile(track.uri);
+        await trackFiles.releaseFile(track.uri).catch(console.warn);
       }
     }
   }

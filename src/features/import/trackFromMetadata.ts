@@ -1,5 +1,6 @@
 import { splitFileName } from '@/domain/fileName';
 import { createId } from '@/domain/id';
+import { getTagTexts, type TagTexts } from '@/domain/tagTexts';
 import type { Track } from '@/domain/track';
 import { createTrackKeys } from '@/domain/trackSearch';
 import type { TrackMetadata } from '@/services/audioEngine/audioEngine';
@@ -9,19 +10,27 @@ type FileFields = Omit<
   'id' | 'versionKey' | 'addedAt' | 'activeEffectId' | 'balanceL' | 'balanceR'
 >;
 
+/** Android cannot read a row above 2 MB, and one such row would fail the whole library's query. */
+const MAX_TAG_LENGTH = 32_768;
+
+/** Returns a track's tags with their keys. An empty text is an absent tag. */
+export function getTagFields(fileName: string, texts: TagTexts) {
+  const getTag = (text: string) => text.slice(0, MAX_TAG_LENGTH) || null;
+  const tags = {
+    title: getTag(texts.title) ?? splitFileName(fileName).baseName,
+    artist: getTag(texts.artist),
+    album: getTag(texts.album),
+    comment: getTag(texts.comment),
+  };
+  return { ...tags, ...createTrackKeys(tags) };
+}
+
 /** Returns the fields of a track that describe its file, as opposed to the user's settings. */
 export function getFileFields(uri: string, fileName: string, metadata: TrackMetadata): FileFields {
-  const tags = {
-    title: metadata.title ?? splitFileName(fileName).baseName,
-    artist: metadata.artist,
-    album: metadata.album,
-  };
   return {
     uri,
     fileName,
-    ...tags,
-    ...createTrackKeys(tags),
-    comment: metadata.comment,
+    ...getTagFields(fileName, getTagTexts(metadata)),
     coverUri: metadata.coverFileName,
     durationMs: Math.round(metadata.durationMs),
     fileFormat: metadata.fileFormat,

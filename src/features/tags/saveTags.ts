@@ -1,11 +1,10 @@
 import type { PendingSave } from '@/database/tagSaveJournal';
 import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
-import { splitFileName } from '@/domain/fileName';
 import { createId } from '@/domain/id';
 import { getTagTexts } from '@/domain/tagTexts';
 import type { Track } from '@/domain/track';
-import { createTrackKeys } from '@/domain/trackSearch';
 import { getCoverDirectory } from '@/features/covers/coverFiles';
+import { getTagFields } from '@/features/import/trackFromMetadata';
 import type { TagChanges } from '@/services/audioEngine/audioEngine';
 
 import { writeEditedFile } from './editedFile';
@@ -100,21 +99,15 @@ export async function saveTags(context: SaveContext, track: Track, changes: TagC
 async function saveUntaggedCopy(context: SaveContext, track: Track, changes: TagChanges) {
   const { services, trackFiles } = context;
   const { coverPath, ...editedTexts } = changes;
-  const texts = { ...getTagTexts(track), ...editedTexts };
-  const tags = {
-    title: texts.title || splitFileName(track.fileName).baseName,
-    artist: texts.artist || null,
-    album: texts.album || null,
-    comment: texts.comment || null,
-  };
+  const tagFields = getTagFields(track.fileName, { ...getTagTexts(track), ...editedTexts });
   let coverUri = coverPath === '' ? null : track.coverUri;
   if (coverPath) {
     const coverDirectory = getCoverDirectory(services.fileSystem);
     coverUri = await services.audioEngine.storeCover({ path: coverPath }, coverDirectory);
   }
-  const uri = await trackFiles.storeCopy(await trackFiles.openFile(track.uri), track.fileFormat);
+  const uri = await trackFiles.storeCopy(track.uri, track.fileFormat);
   try {
-    await context.updateTrack(track.id, { uri, coverUri, ...tags, ...createTrackKeys(tags) });
+    await context.updateTrack(track.id, { uri, coverUri, ...tagFields });
   } finally {
     await releaseUnusedFile(context, uri);
   }

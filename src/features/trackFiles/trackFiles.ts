@@ -22,8 +22,8 @@ export interface TrackFiles {
   setRedirect(uri: string, backupPath: string | null): void;
   /** Resolves to an unused `app:` URI in a directory that exists. */
   createCopyUri(fileFormat: string): Promise<string>;
-  /** Copies `source` into the app's storage and resolves to the copy's `app:` URI. */
-  storeCopy(source: FileSource, fileFormat: string): Promise<string>;
+  /** Copies a file into the app's storage and resolves to the copy's `app:` URI. */
+  storeCopy(sourceUri: string, fileFormat: string): Promise<string>;
   /**
    * Gives up access to a user's file, or deletes the app's own copy. Does nothing for a redirected
    * file, because restoring it needs that access. See `MediaFiles.releaseFile` for `remainingUris`.
@@ -67,6 +67,11 @@ export function createTrackFiles({
     return { path };
   }
 
+  async function openFile(uri: string): Promise<FileSource> {
+    const backupPath = backupPathsByUri.get(uri);
+    return backupPath === undefined ? openDirectly(uri) : { path: backupPath };
+  }
+
   async function createCopyUri(fileFormat: string): Promise<string> {
     await fileSystem.createDirectory(`${fileSystem.documentDirectory}/${COPY_DIRECTORY}`);
     return createAppUri(`${COPY_DIRECTORY}/${createId()}.${fileFormat}`);
@@ -75,13 +80,9 @@ export function createTrackFiles({
   return {
     locks: createTrackLocks(),
     getAppPath,
+    openFile,
     openDirectly,
     createCopyUri,
-
-    async openFile(uri) {
-      const backupPath = backupPathsByUri.get(uri);
-      return backupPath === undefined ? openDirectly(uri) : { path: backupPath };
-    },
 
     hasFile(uri) {
       const path = backupPathsByUri.get(uri) ?? getAppPath(uri);
@@ -96,11 +97,11 @@ export function createTrackFiles({
       }
     },
 
-    async storeCopy(source, fileFormat) {
+    async storeCopy(sourceUri, fileFormat) {
       const uri = await createCopyUri(fileFormat);
       const path = resolveAppUri(uri);
       try {
-        await audioEngine.copyFile(source, { path });
+        await audioEngine.copyFile(await openFile(sourceUri), { path });
       } catch (error) {
         await fileSystem.deleteFile(path);
         throw error;
