@@ -384,6 +384,17 @@ describe('addFileToLibrary', () => {
     expect(await app.stores.trackFiles.hasFile(addedTrack.uri)).toBe(true);
   });
 
+  it('titles the copy after its effect', async () => {
+    const app = await startStores();
+    const [track] = await addTracks(app, ['Tide']);
+    const job = await startExport(app, track, { effectId: 'radio' });
+
+    await app.stores.exports.getState().addFileToLibrary(job);
+
+    const titles = app.stores.library.getState().tracks.map(({ title }) => title);
+    expect(titles.sort()).toEqual(['Tide', 'Tide (Radio)']);
+  });
+
   it('adds a file only once', async () => {
     const app = await startWithFile();
 

@@ -5,6 +5,7 @@ import * as repository from '@/database/exportJobRepository';
 import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
 import { isJobActive, isJobDone, type ExportJob, type ExportOptions } from '@/domain/exportJob';
 import { getExportErrorMessage } from '@/domain/exportText';
+import { splitFileName } from '@/domain/fileName';
 import type { Track } from '@/domain/track';
 import {
   deletePartialFiles,
@@ -17,6 +18,7 @@ import { acquireCurrentMix, type AmbientStores } from './ambient/ambientStores';
 import type { CoreStores } from './coreStores';
 import { createExportJob, createExportPlan } from './exportPlan';
 import { createExportRunner, type RenderProgress } from './exportRunner';
+import type { TagStore } from './tagStore';
 
 export interface ExportState {
   /** The newest job first. */
@@ -38,7 +40,7 @@ export interface ExportState {
   shareFile(job: ExportJob): Promise<void>;
   /** Resolves to false when the user cancels. */
   saveFile(job: ExportJob): Promise<boolean>;
-  /** Imports a copy. Resolves to false when the library already has the file. */
+  /** Imports a copy, titled after its file name. Resolves to false when the library has it. */
   addFileToLibrary(job: ExportJob): Promise<boolean>;
 }
 
@@ -49,7 +51,9 @@ export function findCurrentJob(state: ExportState, trackId: string): ExportJob |
   return state.jobs.find((job) => job.id === jobId) ?? null;
 }
 
-export async function loadExportStore(stores: CoreStores & AmbientStores): Promise<ExportStore> {
+export async function loadExportStore(
+  stores: CoreStores & AmbientStores & { tags: TagStore },
+): Promise<ExportStore> {
   const { database, services } = stores;
   const { fileSystem, fileSharing } = services;
   const { showToast, showError, showErrorMessage } = stores.toasts.getState();
@@ -164,11 +168,19 @@ export async function loadExportStore(stores: CoreStores & AmbientStores): Promi
     },
 
     async addFileToLibrary(job) {
+      const startTime = Date.now();
       const file = { uri: getOutputUri(job), name: job.fileName };
       const result = await stores.imports.getState().importCandidates([{ file }]);
       const [failure] = result.failures;
       if (failure) {
         throw new AppError(failure.code, `Importing the output of job ${job.id} failed`);
+      }
+      const { tracks } = stores.library.getState();
+      const copy = tracks.find(
+        (track) => track.fileName === file.name && track.addedAt >= startTime,
+      );
+      if (copy) {
+        await stores.tags.saveTags(copy.id, { title: splitFileName(file.name).baseName });
       }
       return result.duplicateCount === 0;
     },

@@ -18,7 +18,7 @@ export interface Stores extends CoreStores, AmbientStores {
 export async function loadStores(services: Services): Promise<Stores> {
   const core = await loadCoreStores(services);
   const [ambientStores, tags] = await Promise.all([loadAmbientStores(core), loadTagStore(core)]);
-  const exports = await loadExportStore({ ...core, ...ambientStores });
+  const exports = await loadExportStore({ ...core, ...ambientStores, tags });
 
   connectSession(core, getAmbientPlayback(ambientStores));
   // It loads the whole library, which must not delay the first screen.
