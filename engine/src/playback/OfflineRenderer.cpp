@@ -53,7 +53,8 @@ OfflineRenderer::OfflineRenderer(std::unique_ptr<Decoder> decoder, const Offline
   // A std::function cannot hold a unique_ptr.
   const auto sharedDecoder = std::make_shared<std::unique_ptr<Decoder>>(std::move(decoder));
   const auto source = std::make_shared<TrackSource>(
-      0, [sharedDecoder] { return std::move(*sharedDecoder); }, segments, 0, [](const auto&) {});
+      0, [sharedDecoder] { return std::move(*sharedDecoder); }, sampleRate_, segments, 0,
+      [](const auto&) {});
   track_ = {source, segments, track.effect, track.balanceL, track.balanceR};
   for (const OfflineLayer& layer : settings.layers) {
     addLayer(layer);

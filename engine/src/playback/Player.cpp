@@ -225,9 +225,9 @@ Track Player::createTrack(PlaybackTrack track, double positionMs, CompletionCall
   const TrackSettings& settings = track.settings;
   validateTrackSettings(settings);
   const std::shared_ptr<const SegmentList> segments = createSegmentList(settings.segments);
-  const std::shared_ptr<TrackSource> source =
-      trackSources_.createStream(track.playbackId, createDecoderFactory(std::move(track.openFile)),
-                                 segments, positionMs, std::move(onComplete));
+  const std::shared_ptr<TrackSource> source = trackSources_.createStream(
+      track.playbackId, createDecoderFactory(std::move(track.openFile)), driver_.getSampleRate(),
+      segments, positionMs, std::move(onComplete));
   return {source, segments, settings.effect, settings.balanceL, settings.balanceR};
 }
 

@@ -22,17 +22,19 @@ static_assert(TrackSource::kStartBufferMs > TimeStretcher::kMaxLookaheadSeconds 
 
 }  // namespace
 
-TrackSource::TrackSource(PlaybackId playbackId, DecoderFactory createDecoder,
+TrackSource::TrackSource(PlaybackId playbackId, DecoderFactory createDecoder, int outputSampleRate,
                          std::shared_ptr<const SegmentList> segments, double positionMs,
                          CompletionCallback onOpened)
     : playbackId_(playbackId),
+      outputSampleRate_(outputSampleRate),
       playheadMs_(positionMs),
       refillPlayheadMs_(positionMs),
       segments_(std::move(segments)),
       seekTargetMs_(positionMs),
       worker_([this] { return runDecodeStep(); }) {
   worker_.postTask([this, createDecoder = std::move(createDecoder), onOpened] {
-    const std::optional<EngineError> error = captureError([&] { decoder_ = createDecoder(); });
+    const std::optional<EngineError> error =
+        captureError([&] { decoder_.emplace(createDecoder(), outputSampleRate_); });
     if (error) {
       recordFailure(*error);
     } else {
@@ -53,10 +55,10 @@ void TrackSource::setSegments(std::shared_ptr<const SegmentList> segments) {
 void TrackSource::replaceDecoder(DecoderFactory createDecoder, CompletionCallback onComplete) {
   worker_.postTask([this, createDecoder = std::move(createDecoder), onComplete] {
     onComplete(captureError([&] {
-      std::unique_ptr<Decoder> decoder = createDecoder();
-      if (decoder->getSampleRate() != sampleRate_) {
+      DecimatingDecoder decoder(createDecoder(), outputSampleRate_);
+      if (decoder.getSampleRate() != sampleRate_) {
         throw EngineError(ErrorCode::kInvalidArgument,
-                          "replacement sample rate is " + std::to_string(decoder->getSampleRate()) +
+                          "replacement sample rate is " + std::to_string(decoder.getSampleRate()) +
                               " Hz, expected " + std::to_string(sampleRate_) + " Hz");
       }
       decoder_ = std::move(decoder);
@@ -173,11 +175,8 @@ std::vector<std::int64_t> TrackSource::listRequiredBlocks() const {
 void TrackSource::decodeBlock(std::int64_t blockIndex,
                               const std::vector<std::int64_t>& requiredBlockIndexes) {
   const std::int64_t startFrame = blockIndex * getBlockFrameCount();
-  if (decoder_->getPosition() != startFrame) {
-    decoder_->seekToFrame(startFrame);
-  }
   block_.resize(getBlockFrameCount());
-  const std::size_t frameCount = decoder_->readFrames(block_);
+  const std::size_t frameCount = decoder_->readFrames(startFrame, block_);
   if (frameCount < block_.size()) {
     // Published before the block, so that no reader takes the block's padding for audio.
     endFrame_ = startFrame + static_cast<std::int64_t>(frameCount);

@@ -10,6 +10,7 @@
 
 #include "codec/Decoder.h"
 #include "playback/BlockCache.h"
+#include "playback/DecimatingDecoder.h"
 #include "playback/PlayerTypes.h"
 #include "playback/Timeline.h"
 #include "playback/WorkerThread.h"
@@ -25,7 +26,7 @@ class TrackSource {
   // The playable audio that must be decoded before playback starts from a position.
   static constexpr double kStartBufferMs = 1000;
 
-  TrackSource(PlaybackId playbackId, DecoderFactory createDecoder,
+  TrackSource(PlaybackId playbackId, DecoderFactory createDecoder, int outputSampleRate,
               std::shared_ptr<const SegmentList> segments, double positionMs,
               CompletionCallback onOpened);
 
@@ -48,7 +49,7 @@ class TrackSource {
   bool isBufferedAt(const SegmentList& segments, double positionMs,
                     double durationMs = kStartBufferMs) const;
 
-  // Any thread, once the file is open.
+  // Any thread, once the file is open. Frames count at the rate of DecimatingDecoder.
   int getSampleRate() const { return sampleRate_; }
   Timeline getTimeline(const SegmentList& segments) const;
   // Ends at the file's stated length, which is known long before the decoder reaches the end.
@@ -72,6 +73,7 @@ class TrackSource {
   bool measureLengthStep();
 
   const PlaybackId playbackId_;
+  const int outputSampleRate_;
   BlockCache cache_;
   std::atomic<int> sampleRate_ = 0;
   std::atomic<std::int64_t> endFrame_ = Timeline::kUnknownEndFrame;
@@ -84,7 +86,7 @@ class TrackSource {
   double refillPlayheadMs_;
 
   // Decoding thread.
-  std::unique_ptr<Decoder> decoder_;
+  std::optional<DecimatingDecoder> decoder_;
   std::shared_ptr<const SegmentList> segments_;
   double seekTargetMs_;
   std::vector<StereoFrame> block_;
