@@ -26,6 +26,13 @@ SignalView skipStart(SignalView signal) {
   return signal.subspan(100);
 }
 
+// Returns the largest difference between `output` and the start of `input`.
+double measureChange(SignalView output, SignalView input) {
+  Signal difference(output.size());
+  std::transform(output.begin(), output.end(), input.begin(), difference.begin(), std::minus());
+  return measurePeak(difference);
+}
+
 // Every pair of: no processing, resampling alone, the vocoder alone, and both at their extremes.
 class TransitionTest : public testing::TestWithParam<std::tuple<StretchSettings, StretchSettings>> {
  protected:
@@ -97,10 +104,24 @@ TEST(SetRatesTest, StartsASpeedChangeWithinFiftyMilliseconds) {
     harness.stretcher.setRates(0.8, 0, 80);
     harness.renderSeconds(0.05);
 
-    Signal difference(harness.output.size() - commandIndex);
-    std::transform(harness.output.begin() + commandIndex, harness.output.end(),
-                   input.begin() + commandIndex, difference.begin(), std::minus());
-    EXPECT_GT(measurePeak(difference), 0.02);
+    EXPECT_GT(measureChange(harness.output, input), 0.02);
+  }
+}
+
+TEST(SetRatesTest, StartsASpeedChangeWithinFortyMillisecondsDuringAttacks) {
+  // Noise bursts 70 ms apart: nearly every grain belongs to an attack.
+  Signal input = createNoise(1, kSampleRate, 0.5);
+  for (size_t index = 0; index < input.size(); ++index) {
+    input[index] = input[index] * std::exp(static_cast<float>(index % 3087) / -2000);
+  }
+  for (size_t commandIndex = 10240; commandIndex < 20000; commandIndex += 250) {
+    StretchHarness harness(input, {});
+    harness.renderFrames(commandIndex);
+
+    harness.stretcher.setRates(0.8, 0, 80);
+    harness.renderSeconds(0.04);
+
+    EXPECT_GT(measureChange(harness.output, input), 0.005) << commandIndex;
   }
 }
 

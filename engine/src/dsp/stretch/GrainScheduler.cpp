@@ -29,6 +29,7 @@ void GrainScheduler::reset(int hopSize, int windowSize) noexcept {
   windowSize_ = windowSize;
   outputCenter_ = sourceCenter_ = hopSize;
   onsetSearchIndex_ = 0;
+  forcedGrainCount_ = 0;
 }
 
 Grain GrainScheduler::scheduleGrain(SourceBuffer& source, const TimeMap& timeMap) noexcept {
@@ -46,6 +47,7 @@ Grain GrainScheduler::scheduleGrain(SourceBuffer& source, const TimeMap& timeMap
   }
   grain.isContiguous = grain.sourceCenter == contiguousCenter;
   sourceCenter_ = grain.sourceCenter;
+  forcedGrainCount_ = std::max(forcedGrainCount_ - 1, 0);
   return grain;
 }
 
@@ -56,6 +58,10 @@ Grain GrainScheduler::chooseGrain(SourceBuffer& source, double mappedCenter, dou
       sourceCenter_ +
       std::llround(std::clamp(mappedCenter - sourceCenter_, kMinCatchUpFactor * mappedHop,
                               kMaxCatchUpFactor * mappedHop));
+  if (forcedGrainCount_ > 0) {
+    onsetSearchIndex_ = std::max(onsetSearchIndex_, freeCenter);
+    return {.sourceCenter = freeCenter};
+  }
   const int64_t searchEndIndex = std::max(freeCenter, contiguousCenter) +
                                  std::max<int64_t>(std::llround(mappedHop), windowSize_ / 2);
   onsetSearchIndex_ =

@@ -35,6 +35,9 @@ class GrainScheduler {
   // The grains at 0 and at `hopSize` count as scheduled, each at the same source position.
   void reset(int hopSize, int windowSize) noexcept;
 
+  // The next two grains follow the time map even through an attack, so that a new speed is heard.
+  void interruptAttack() noexcept { forcedGrainCount_ = 2; }
+
   // Returns the grain that is centered one hop after the previous one in the output.
   Grain scheduleGrain(SourceBuffer& source, const TimeMap& timeMap) noexcept;
 
@@ -48,6 +51,7 @@ class GrainScheduler {
   int64_t sourceCenter_ = 0;
   // Onsets before this source index have been played or given up.
   int64_t onsetSearchIndex_ = 0;
+  int forcedGrainCount_ = 0;
 };
 
 }  // namespace undertone

@@ -13,7 +13,7 @@ constexpr int kSourceBufferHops = 32;
 
 // A grain's steps run this fraction of a hop apart, the last when its output is needed. Running
 // them late keeps the response to a new rate short; running them apart keeps each callback cheap.
-constexpr int kStepIntervalsPerHop = 8;
+constexpr int kStepIntervalsPerHop = 16;
 
 // 23 ms at 44.1 kHz, and between 16 and 31 ms at any rate from 1 kHz.
 int getHopSize(int sampleRate) {

@@ -27,6 +27,8 @@ class PhaseVocoder {
   void setSource(FrameSource& source) noexcept { source_.setSource(source); }
   void setTimeMap(const TimeMap& timeMap) noexcept { timeMap_ = timeMap; }
 
+  void interruptAttack() noexcept { scheduler_.interruptAttack(); }
+
   void renderFrames(std::span<StereoFrame> destination) noexcept;
 
   int64_t getReadFrameCount() const noexcept { return source_.getReadFrameCount(); }

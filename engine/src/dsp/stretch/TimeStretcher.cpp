@@ -14,6 +14,10 @@ constexpr double kMaxRate = 2;
 // A pitch this close to the speed's is plain resampling; templates round their pitch.
 constexpr double kResamplingToleranceSemitones = 0.01;
 
+// A larger change of speed is heard at once, even if that softens one attack. A smaller one, such
+// as a step of a dragged slider, would move the end of the attack by less than 3 ms.
+constexpr double kMaxSliderStepOctaves = 0.05;
+
 double getMaxStep(int sourceSampleRate, int outputSampleRate) {
   return kMaxRate * sourceSampleRate / outputSampleRate;
 }
@@ -56,6 +60,9 @@ void TimeStretcher::reset(int sourceSampleRate, double speed, double pitchSemito
 void TimeStretcher::setRates(double speed, double pitchSemitones, double fadeMs) noexcept {
   const Rates target = createRates(speed, pitchSemitones);
   RateRamp& ramp = vocoderStage_.getRamp();
+  if (std::abs(std::log2(target.speed / ramp.getTarget().speed)) > kMaxSliderStepOctaves) {
+    vocoderStage_.getVocoder().interruptAttack();
+  }
   if (target != ramp.getTarget()) {
     ramp.startRamp(ramp.getRates(), target, getRampFrameCount(fadeMs, outputSampleRate_));
   }

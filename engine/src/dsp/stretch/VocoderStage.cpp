@@ -5,7 +5,7 @@
 namespace undertone {
 namespace {
 
-// A grain is scheduled about 35 ms before it is heard. During a ramp, the rates halfway there
+// A grain is scheduled about 30 ms before it is heard. During a ramp, the rates halfway there
 // predict its position.
 constexpr double kPredictionSeconds = 0.018;
 
