@@ -29,6 +29,17 @@ add_library(undertone_engine STATIC ${ENGINE_SOURCES})
 target_include_directories(undertone_engine PUBLIC src)
 target_link_libraries(undertone_engine PUBLIC PkgConfig::FFMPEG PkgConfig::TAGLIB Threads::Threads)
 
+# Every arm64 CPU has fused multiply-add and wide vector units, but the x86-64 baseline has neither.
+if(NOT CMAKE_CROSSCOMPILING)
+  include(CheckCXXSourceRuns)
+  check_cxx_source_runs([[
+    int main() { return !(__builtin_cpu_supports("avx2") && __builtin_cpu_supports("fma")); }
+  ]] UNDERTONE_HOST_HAS_AVX2)
+  if(UNDERTONE_HOST_HAS_AVX2)
+    target_compile_options(undertone_engine PRIVATE -mavx2 -mfma)
+  endif()
+endif()
+
 if(UNDERTONE_BUILD_NODE_BINDING)
   add_subdirectory(bindings/node)
 endif()

@@ -3,7 +3,6 @@
 #include <algorithm>
 #include <cmath>
 #include <cstdint>
-#include <random>
 
 namespace undertone {
 
@@ -11,22 +10,31 @@ namespace undertone {
 class Quantizer {
  public:
   Quantizer(int bitsPerSample, bool isDithered)
-      : fullScale_(std::ldexp(1.0f, bitsPerSample - 1)), isDithered_(isDithered) {}
+      : fullScale_(std::ldexp(1.0f, bitsPerSample - 1)), ditherGain_(isDithered ? 1 : 0) {}
 
   // Digital silence, such as a muted ear, gets no dither.
   int32_t quantizeSample(float sample) {
-    const float dither = isDithered_ && sample != 0 ? drawUniform() - drawUniform() : 0;
+    const float noise = drawTriangular() * ditherGain_;
+    const float dither = sample != 0 ? noise : 0;
     const float scaled = std::clamp(sample * fullScale_ + dither, -fullScale_, fullScale_ - 1);
-    return static_cast<int32_t>(std::lrint(scaled));
+    return static_cast<int32_t>(std::rint(scaled));
   }
 
  private:
-  // Returns 0 to 1.
-  float drawUniform() { return static_cast<float>(generator_()) * 0x1p-32f; }
+  // Returns -1 to 1. The noise is MurmurHash3's finalizer applied to a counter: no value depends on
+  // the previous one, so a loop over samples vectorizes.
+  float drawTriangular() {
+    uint32_t bits = ++drawCount_;
+    bits = (bits ^ bits >> 16) * 0x85ebca6b;
+    bits = (bits ^ bits >> 13) * 0xc2b2ae35;
+    bits ^= bits >> 16;
+    const auto difference = static_cast<int32_t>(bits >> 16) - static_cast<int32_t>(bits & 0xffff);
+    return static_cast<float>(difference) * 0x1p-16f;
+  }
 
   float fullScale_;
-  bool isDithered_;
-  std::linear_congruential_engine<uint32_t, 1664525, 1013904223, 0> generator_;
+  float ditherGain_;
+  uint32_t drawCount_ = 0;
 };
 
 }  // namespace undertone

@@ -88,10 +88,15 @@ void Reverb::processWetBlock(FrameBlock& block) {
   if (room_.isRamping()) {
     network_.setDecayTime(getReverbDecaySeconds(room_.advanceFrames(kDspBlockFrameCount)));
   }
+  // Copies cannot alias `block`, so their state stays in registers.
+  StateVariableFilter highPass = sendHighPass_;
+  StateVariableFilter lowPass = sendLowPass_;
   for (StereoFrame& frame : block) {
-    const StereoFrame highPassed = sendHighPass_.filterFrame(frame, FilterType::kHighPass);
-    frame = sendLowPass_.filterFrame(highPassed, FilterType::kLowPass);
+    const StereoFrame highPassed = highPass.filterFrame(frame, FilterType::kHighPass);
+    frame = lowPass.filterFrame(highPassed, FilterType::kLowPass);
   }
+  sendHighPass_ = highPass;
+  sendLowPass_ = lowPass;
   network_.processBlock(block);
 }
 

@@ -5,7 +5,7 @@
 #include <numbers>
 #include <utility>
 
-#include "dsp/stretch/Float4.h"
+#include "dsp/stretch/FloatVector.h"
 #include "dsp/stretch/KaiserWindow.h"
 
 namespace undertone {
@@ -17,7 +17,8 @@ constexpr double kKaiserBeta = 9;
 
 constexpr int kPrototypeResolution = 256;
 constexpr int kMaxPhaseCount = 128;
-constexpr int kTapsPerIteration = 8;
+// A multiple of every kFloatVectorLaneCount.
+constexpr int kTapCountAlignment = 8;
 
 // Relative to the output's Nyquist frequency. What still aliases lands above 94% of it.
 constexpr double kDecimationCutoff = 0.94;
@@ -50,18 +51,17 @@ std::vector<float> createPrototype() {
 // Filters both channels with a blend of two adjacent rows of the table.
 StereoFrame filterFrame(const float* left, const float* right, const float* row, int tapCount,
                         float nextRowWeight) {
-  const auto getCoefficients = [&](int tap) {
-    const Float4 coefficients = loadFloat4(row + tap);
-    return coefficients + (loadFloat4(row + tapCount + tap) - coefficients) * nextRowWeight;
-  };
-  Float4 leftSum{};
-  Float4 rightSum{};
-  for (int tap = 0; tap < tapCount; tap += kTapsPerIteration) {
-    const Float4 first = getCoefficients(tap);
-    const Float4 second = getCoefficients(tap + 4);
-    leftSum += loadFloat4(left + tap) * first + loadFloat4(left + tap + 4) * second;
-    rightSum += loadFloat4(right + tap) * first + loadFloat4(right + tap + 4) * second;
+  FloatVector leftSums{};
+  FloatVector rightSums{};
+  for (int tap = 0; tap < tapCount; tap += kFloatVectorLaneCount) {
+    const FloatVector first = loadFloatVector(row + tap);
+    const FloatVector second = loadFloatVector(row + tapCount + tap);
+    const FloatVector coefficients = first + (second - first) * nextRowWeight;
+    leftSums += loadFloatVector(left + tap) * coefficients;
+    rightSums += loadFloatVector(right + tap) * coefficients;
   }
+  const Float4 leftSum = foldToFloat4(leftSums);
+  const Float4 rightSum = foldToFloat4(rightSums);
   const Float4 pairs = __builtin_shufflevector(leftSum, rightSum, 0, 4, 1, 5) +
                        __builtin_shufflevector(leftSum, rightSum, 2, 6, 3, 7);
   return {pairs[0] + pairs[2], pairs[1] + pairs[3]};
@@ -71,12 +71,12 @@ StereoFrame filterFrame(const float* left, const float* right, const float* row,
 
 SincKernel::SincKernel(double maxStep) : prototype_(createPrototype()) {
   // The phase count falls as the tap count rises; the rest is room for rounding either up.
-  table_.resize(kMaxPhaseCount * (getTapCount(1) + kTapsPerIteration) + 3 * getTapCount(maxStep));
+  table_.resize(kMaxPhaseCount * (getTapCount(1) + kTapCountAlignment) + 3 * getTapCount(maxStep));
 }
 
 int SincKernel::getTapCount(double step) {
   const double width = 2 * kZeroCrossingCount * getScale(step);
-  return kTapsPerIteration * static_cast<int>(std::ceil(width / kTapsPerIteration));
+  return kTapCountAlignment * static_cast<int>(std::ceil(width / kTapCountAlignment));
 }
 
 void SincKernel::setStep(double step) noexcept {
