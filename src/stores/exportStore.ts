@@ -35,6 +35,8 @@ export interface ExportState {
   cancelJob(jobId: string): Promise<void>;
   /** Does nothing while the track has an active job, which stays the current one. */
   setCurrentJob(trackId: string, jobId: string | null): void;
+  /** Names the track whose Export screen is in view. Its results need no toast. */
+  setVisibleTrack(trackId: string | null): void;
   /** Deletes a job that is not active, with its file. */
   deleteJob(job: ExportJob): Promise<void>;
   shareFile(job: ExportJob): Promise<void>;
@@ -59,6 +61,7 @@ export async function loadExportStore(
   const { showToast, showError, showErrorMessage } = stores.toasts.getState();
   const storedJobs = await repository.selectJobs(database);
   const runExclusive = pLimit(1);
+  let visibleTrackId: string | null = null;
   const runner = createExportRunner(stores, {
     async saveChanges(job, changes) {
       await repository.updateJob(database, job.id, changes);
@@ -92,16 +95,24 @@ export async function loadExportStore(
     await repository.updateJob(database, jobId, { status, error, progress }).catch(console.warn);
   }
 
+  function isVisible(jobId: string): boolean {
+    return visibleTrackId !== null && store.getState().currentJobIds.get(visibleTrackId) === jobId;
+  }
+
   async function failJob(jobId: string, code: ErrorCode) {
     if (isActive(jobId)) {
-      showErrorMessage(`Export failed. ${getExportErrorMessage(code)}`);
+      if (!isVisible(jobId)) {
+        showErrorMessage(`Export failed. ${getExportErrorMessage(code)}`);
+      }
       await endJob(jobId, 'failed', code);
     }
   }
 
   function announceFile(job: ExportJob) {
     const shareFile = () => store.getState().shareFile(job).catch(showError);
-    showToast('Export finished', { label: 'Share', onPress: shareFile });
+    if (!isVisible(job.id)) {
+      showToast('Export finished', { label: 'Share', onPress: shareFile });
+    }
   }
 
   async function queueJob(track: Track, options: ExportOptions) {
@@ -158,6 +169,10 @@ export async function loadExportStore(
       if (!hasActiveJob(trackId)) {
         set({ currentJobIds: new Map(get().currentJobIds).set(trackId, jobId) });
       }
+    },
+
+    setVisibleTrack(trackId) {
+      visibleTrackId = trackId;
     },
 
     async deleteJob(job) {

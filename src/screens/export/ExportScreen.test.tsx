@@ -147,6 +147,13 @@ describe('ExportScreen', () => {
     expect(screen.getByText('30%')).toBeOnTheScreen();
   });
 
+  it('shows no toast for a job that finishes in view', async () => {
+    const { releaseExport } = await renderRunningExport();
+    await runAndFlush(releaseExport);
+    expect(screen.getByText('Your file is ready')).toBeOnTheScreen();
+    expect(screen.queryByText('Export finished')).toBeNull();
+  });
+
   it('reports a job that finishes elsewhere, and shows it on return', async () => {
     const { releaseExport } = await renderRunningExport();
     await pressControl('Back');

@@ -1,5 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import FileX from 'lucide-react-native/icons/file-x';
 import History from 'lucide-react-native/icons/history';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -25,6 +27,14 @@ function TrackExport({ track }: { track: Track }) {
   // The plan reads these stores, which a screen above this one may change.
   useStore(stores.effects);
   useStore(stores.segments);
+
+  const { setVisibleTrack } = stores.exports.getState();
+  useFocusEffect(
+    useCallback(() => {
+      setVisibleTrack(track.id);
+      return () => setVisibleTrack(null);
+    }, [setVisibleTrack, track.id]),
+  );
 
   if (currentJob && isJobDone(currentJob)) {
     const dismissJob = () => stores.exports.getState().setCurrentJob(track.id, null);
