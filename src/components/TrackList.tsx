@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Track } from '@/domain/track';
@@ -44,7 +45,7 @@ export function TrackList({
       <EmptyState
         icon={SearchX}
         title="No matches"
-        message={`Nothing in your library matches “${query.trim()}”. Try fewer words.`}
+        message={`Nothing in your library matches “${query.trim()}”. Try another search.`}
       />
     );
   }
@@ -54,7 +55,7 @@ export function TrackList({
       data={tracks}
       extraData={currentId}
       keyExtractor={(track) => track.id}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottomSpace }}

@@ -72,3 +72,16 @@ test('adding a folder again picks up only the new file', async ({ app, page }) =
 
   await expect(page.getByText('2 tracks', { exact: true })).toBeVisible();
 });
+
+test('the search field keeps its focus when a scrolled list returns to its top', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 480 });
+  await app.importSampleMusic();
+  await page.getByRole('button', { name: /^Summer Stripes/ }).scrollIntoViewIfNeeded();
+
+  await page.getByRole('searchbox').pressSequentially('eve', { delay: 200 });
+
+  await expect(page.getByRole('searchbox')).toHaveValue('eve');
+});
