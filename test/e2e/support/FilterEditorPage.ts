@@ -140,6 +140,7 @@ export class FilterEditorPage {
   async saveSegment(): Promise<void> {
     await this.getButton('Save segment').click();
     await expect(this.getButton('Add segment')).toBeVisible();
+    await this.waitForViewport();
   }
 
   async addSegment(actionName: string, startText: string, endText: string): Promise<void> {

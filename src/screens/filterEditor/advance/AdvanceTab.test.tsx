@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { deleteEffectEverywhere } from '@/stores/effectUsage';
 import { addEffect, addSegment, getSegments } from '@test/support/filterEditorData';
@@ -28,6 +29,8 @@ describe('AdvanceTab', () => {
     skip = await addSegment(app, track);
   });
 
+  afterEach(() => jest.restoreAllMocks());
+
   const renderTab = () => renderFilterEditor(app, 'Advance');
 
   /** Opens a draft from 1:00 to 1:15. */
@@ -41,6 +44,26 @@ describe('AdvanceTab', () => {
     await renderTab();
     await pressControl(/^Edit Skip/);
   }
+
+  /** Opens a draft with the control `name` on Android, then presses the back button. */
+  async function pressBackInDraft(name) {
+    await renderTab();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressControl(name);
+    const [, handleBackPress] = addListener.mock.lastCall;
+    await runAndFlush(handleBackPress);
+  }
+
+  it('closes only the draft on the back button', async () => {
+    await pressBackInDraft(/^Edit Skip/);
+    expect(screen.getByRole('button', { name: 'Add segment' })).toBeOnTheScreen();
+  });
+
+  it('asks before the back button discards a changed draft', async () => {
+    await pressBackInDraft('Add segment');
+    expect(await screen.findByText('Discard this segment?')).toBeOnTheScreen();
+  });
 
   it('shows the resulting play length', async () => {
     await renderTab();

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/ConfirmationProvider';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { Track } from '@/domain/track';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useStores } from '@/hooks/useStores';
 
 import { TrackPickerSheet } from '../TrackPickerSheet';
@@ -23,7 +24,10 @@ export function AdvanceTab({ track, editor, onPickTrack }: AdvanceTabProps) {
   const confirm = useConfirm();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  async function openPicker() {
+  useBackButton(editor.draft !== null, requestCloseDraft);
+
+  /** Resolves to false when the user keeps editing. */
+  async function requestCloseDraft(): Promise<boolean> {
     const canCloseDraft =
       !editor.hasChanges ||
       (await confirm({
@@ -35,8 +39,12 @@ export function AdvanceTab({ track, editor, onPickTrack }: AdvanceTabProps) {
       }));
     if (canCloseDraft) {
       editor.closeDraft();
-      setIsPickerOpen(true);
     }
+    return canCloseDraft;
+  }
+
+  async function openPicker() {
+    setIsPickerOpen(await requestCloseDraft());
   }
 
   async function pickTrack({ id }: Track) {

@@ -28,6 +28,9 @@ import { useDraftSettings } from './useDraftSettings';
 import type { SegmentEditor } from './useSegmentDraft';
 import { useTrackTransport } from './useTrackTransport';
 
+/** A new segment starts at the playhead's time as the readout shows it. */
+const START_STEP_MS = 100;
+
 interface ArrangementProps {
   track: Track;
   editor: SegmentEditor;
@@ -46,6 +49,8 @@ export function Arrangement({ track, editor, onChangeTrack }: ArrangementProps) 
   const edgeActions = createEdgeActions(editor, viewport, durationMs);
   const listRef = useRef<FlashListRef<Segment>>(null);
   const timelineOffset = useRef(0);
+  /** The scroll offset at which a segment's row was opened. */
+  const returnOffset = useRef<number | null>(null);
   const miniPlayerSpace = useSafeAreaInsets().bottom + useMiniPlayerSpace();
   const settings = useDraftSettings(track, editor);
   const isEditing = draft !== null;
@@ -54,17 +59,22 @@ export function Arrangement({ track, editor, onChangeTrack }: ArrangementProps) 
   useEffect(() => {
     if (!isEditing) {
       restoreViewport();
-      return undefined;
     }
-    // On a small screen, this makes room for the time controls under the waveform.
-    const frameId = requestAnimationFrame(() =>
-      listRef.current?.scrollToOffset({ offset: timelineOffset.current, animated: true }),
-    );
+    const frameId = requestAnimationFrame(() => {
+      if (isEditing) {
+        // On a small screen, this makes room for the time controls under the waveform.
+        listRef.current?.scrollToOffset({ offset: timelineOffset.current, animated: true });
+      } else if (returnOffset.current !== null) {
+        listRef.current?.scrollToOffset({ offset: returnOffset.current, animated: false });
+        returnOffset.current = null;
+      }
+    });
     return () => cancelAnimationFrame(frameId);
   }, [isEditing, restoreViewport]);
 
   function addSegment() {
-    const span = findFreeSpan(otherSegments, durationMs, transport.getPositionMs());
+    const startMs = Math.floor(transport.getPositionMs() / START_STEP_MS) * START_STEP_MS;
+    const span = findFreeSpan(otherSegments, durationMs, startMs);
     if (otherSegments.length >= MAX_SEGMENT_COUNT) {
       showError(new AppError('TOO_MANY_SEGMENTS', `Track ${track.id} is at the segment limit`));
     } else if (span) {
@@ -77,6 +87,7 @@ export function Arrangement({ track, editor, onChangeTrack }: ArrangementProps) 
 
   const openSegment = useCallback(
     (segment: Segment) => {
+      returnOffset.current = listRef.current?.getAbsoluteLastScrollOffset() ?? null;
       editSegment(segment);
       revealSpan(segment);
     },

@@ -71,8 +71,8 @@ export function NoSegments() {
         No segments yet
       </AppText>
       <AppText size={13} color="secondaryText" align="center">
-        Drag across the waveform to mark a part, then give it an effect or skip it. Your file is
-        never changed.
+        Drag across the waveform to mark a part, then add an effect or a skip. Your file never
+        changes.
       </AppText>
     </Card>
   );

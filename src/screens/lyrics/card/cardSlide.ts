@@ -1,11 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { clamp } from '@/domain/math';
+import { useBackButton } from '@/hooks/useBackButton';
 import { ENTER_DURATION_MS } from '@/theme/tokens';
 
 const ACTIVATION_DISTANCE = 10;
@@ -68,18 +67,7 @@ export function useCardSlideState() {
     return () => clearTimeout(timeout);
   }, [phase]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isOpen || Platform.OS !== 'android') {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        showFace(slide, 'cover');
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isOpen, slide]),
-  );
+  useBackButton(isOpen, () => showFace(slide, 'cover'));
 
   return { slide, isOpen, areLyricsMounted: phase !== 'cover' };
 }
