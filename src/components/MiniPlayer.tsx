@@ -23,12 +23,14 @@ import { MixStatus } from './ambient/MixStatus';
 import { PlayPauseButton } from './PlayPauseButton';
 import { TrackSummary, UNKNOWN_ARTIST } from './TrackSummary';
 import { AppText } from './ui/AppText';
+import { BottomFade } from './ui/BottomFade';
 import { IconButton } from './ui/IconButton';
 import { IconTile } from './ui/IconTile';
 import { Tappable } from './ui/Tappable';
 
 const HEIGHT = 64;
 const MARGIN = 12;
+const FADE_HEIGHT = 32;
 
 function useIsVisible(): boolean {
   const isMixStopped = useStore(useStores().ambientMix, (state) => state.status === 'stopped');
@@ -43,7 +45,11 @@ export function useMiniPlayerSpace(): number {
 function ProgressLine({ durationMs }: { durationMs: number }) {
   const styles = useStyles();
   const percent = usePosition((positionMs) => Math.round((positionMs / durationMs) * 400) / 4);
-  return <View style={[styles.progressLine, { width: `${percent}%` }]} />;
+  return (
+    <View style={styles.progressTrack}>
+      <View style={[styles.progressLine, { width: `${percent}%` }]} />
+    </View>
+  );
 }
 
 function TrackControls({ track }: { track: Track }) {
@@ -121,10 +127,18 @@ export function MiniPlayer() {
   if (!isVisible) {
     return null;
   }
+  const bottom = Math.max(insets.bottom, MARGIN);
   return (
-    <View style={[styles.shadow, { bottom: Math.max(insets.bottom, MARGIN) }]}>
-      <View style={styles.card}>{track ? <TrackControls track={track} /> : <MixControls />}</View>
-    </View>
+    <>
+      <BottomFade
+        color="page"
+        fadeHeight={FADE_HEIGHT}
+        opaqueHeight={bottom + HEIGHT - RADII.sheet}
+      />
+      <View style={[styles.shadow, { bottom }]}>
+        <View style={styles.card}>{track ? <TrackControls track={track} /> : <MixControls />}</View>
+      </View>
+    </>
   );
 }
 
@@ -151,5 +165,7 @@ const useStyles = createThemedStyles((colors) => ({
   summary: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', paddingLeft: 12 },
   mixSummary: { alignItems: 'center', gap: 12 },
   mixText: { flex: 1 },
-  progressLine: { position: 'absolute', top: 0, height: 2, backgroundColor: colors.accent },
+  // The insets keep the line out of the rounded corners.
+  progressTrack: { position: 'absolute', top: 0, left: RADII.sheet, right: RADII.sheet },
+  progressLine: { height: 2, borderRadius: 1, backgroundColor: colors.accent },
 }));

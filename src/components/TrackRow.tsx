@@ -1,4 +1,3 @@
-import AudioLines from 'lucide-react-native/icons/audio-lines';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileX from 'lucide-react-native/icons/file-x';
 import { memo } from 'react';
@@ -11,6 +10,7 @@ import { RADII } from '@/theme/tokens';
 
 import { Cover } from './Cover';
 import { getEffectIcon } from './effectIcons';
+import { PlayingIndicator } from './PlayingIndicator';
 import { UNKNOWN_ARTIST } from './TrackSummary';
 import { AppText } from './ui/AppText';
 import { Icon } from './ui/Icon';
@@ -29,7 +29,7 @@ interface TrackRowProps {
 
 function StatusIcon({ track, isCurrent }: Pick<TrackRowProps, 'track' | 'isCurrent'>) {
   if (isCurrent) {
-    return <Icon icon={AudioLines} size={16} color="accentText" />;
+    return <PlayingIndicator />;
   }
   if (track.activeEffectId !== null) {
     return <Icon icon={getEffectIcon(track.activeEffectId)} size={15} color="secondaryText" />;
@@ -107,5 +107,5 @@ const useStyles = createThemedStyles((colors) => ({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 8 },
   bodyWithoutMenu: { paddingRight: 8 },
   text: { flex: 1, gap: 2 },
-  menuButton: { width: 40, height: 64 },
+  menuButton: { width: 44, height: 64 },
 }));

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Bird from 'lucide-react-native/icons/bird';
 import CassetteTape from 'lucide-react-native/icons/cassette-tape';
 import Church from 'lucide-react-native/icons/church';
@@ -12,11 +13,10 @@ import Orbit from 'lucide-react-native/icons/orbit';
 import Rabbit from 'lucide-react-native/icons/rabbit';
 import Radio from 'lucide-react-native/icons/radio';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import Waves from 'lucide-react-native/icons/waves';
 import Zap from 'lucide-react-native/icons/zap';
 
 const TEMPLATE_ICONS: Record<string, LucideIcon> = {
-  'slowed-reverb': Waves,
+  'slowed-reverb': AudioWaveform,
   'sped-up': Rabbit,
   nightcore: Zap,
   underwater: Droplets,

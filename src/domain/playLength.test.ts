@@ -15,6 +15,10 @@ describe('describePlayLength', () => {
     expect(describePlayLength(222_000, 189_000)).toBe('3:42 · plays as 3:09');
   });
 
+  it('gives an unchanged length once', () => {
+    expect(describePlayLength(222_000, 222_000)).toBe('3:42');
+  });
+
   it('says when nothing is left to play', () => {
     expect(describePlayLength(222_000, 0)).toBe('3:42 · all skipped');
   });

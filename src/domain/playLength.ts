@@ -22,8 +22,11 @@ export function getPlayLengthMs(
   return segmentsLengthMs + Math.max(uncoveredMs, 0) / settings.effect.speed;
 }
 
-/** Formats as "3:42 · plays as 3:09". */
+/** Formats as "3:42 · plays as 3:09", or as "3:42" when the length is unchanged. */
 export function describePlayLength(durationMs: number, playLengthMs: number): string {
+  if (formatDuration(playLengthMs) === formatDuration(durationMs)) {
+    return formatDuration(durationMs);
+  }
   const result = playLengthMs === 0 ? 'all skipped' : `plays as ${formatDuration(playLengthMs)}`;
   return `${formatDuration(durationMs)} · ${result}`;
 }

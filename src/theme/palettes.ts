@@ -28,13 +28,14 @@ export const DARK_PALETTE: Palette = {
   card: '#121815',
   inset: '#19211d',
   raised: '#2c3832',
-  placeholder: '#222c27',
+  placeholder: '#2c3832',
   border: '#26312c',
   text: '#f1f5f2',
   secondaryText: '#a7b3ae',
   accentText: '#6fe7ac',
   accentWash: '#17a34a1f',
   dangerText: '#f05353',
+  scrim: '#000000a6',
 };
 
 /** Now Playing: translucent surfaces and brighter text, which hold their contrast over any cover. */

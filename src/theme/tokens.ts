@@ -23,6 +23,7 @@ export const RADII = {
 } as const;
 
 export const PAGE_PADDING = 20;
+export const HEADER_HEIGHT = 56;
 export const MIN_TOUCH_SIZE = 48;
 export const PRESSED_OPACITY = 0.72;
 export const DISABLED_OPACITY = 0.42;

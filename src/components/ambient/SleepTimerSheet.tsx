@@ -148,7 +148,7 @@ function CustomTimeForm({ onStart, onCancel }: { onStart: StartTimer; onCancel()
     <View style={styles.block}>
       <TextField
         label="Minutes"
-        placeholder="90"
+        placeholder={`1 to ${MAX_SLEEP_MINUTES}`}
         inputMode="numeric"
         autoFocus
         value={text}

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/theme/theme';
-import { PAGE_PADDING } from '@/theme/tokens';
+import { HEADER_HEIGHT, PAGE_PADDING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -63,7 +63,12 @@ export function ScreenContent({ bottomSpace = 0, ...scrollProps }: ScreenContent
 
 const useStyles = createThemedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  header: { height: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
+  header: {
+    height: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 6,
+  },
   headerSide: { flex: 1, minWidth: 48, flexDirection: 'row', alignItems: 'center' },
   headerEnd: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },

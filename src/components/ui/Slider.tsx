@@ -140,7 +140,13 @@ export function LabelledSlider({ onReset, ...sliderProps }: SliderProps & { onRe
         <AppText weight={500} style={styles.label}>
           {label}
         </AppText>
-        <Tappable aria-label={`Reset ${label}`} disabled={disabled} hitSlop={14} onPress={onReset}>
+        <Tappable
+          aria-label={`Reset ${label}`}
+          disabled={disabled}
+          hitSlop={14}
+          onPress={onReset}
+          style={styles.value}
+        >
           <AppText size={13} weight={600} color="accentText" isTabular>
             {valueText}
           </AppText>
@@ -171,4 +177,5 @@ const useStyles = createThemedStyles((colors) => ({
   input: { height: TOUCH_HEIGHT },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: -4 },
   label: { flex: 1 },
+  value: { minWidth: 20, alignItems: 'flex-end' },
 }));

@@ -8,7 +8,7 @@ import { create, useStore } from 'zustand';
 import { useStores } from '@/hooks/useStores';
 import type { Toast } from '@/stores/toastStore';
 import { createThemedStyles } from '@/theme/theme';
-import { ENTER_DURATION_MS, PAGE_PADDING, RADII } from '@/theme/tokens';
+import { ENTER_DURATION_MS, HEADER_HEIGHT, PAGE_PADDING, RADII } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -35,20 +35,21 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }) {
 
   useEffect(() => {
     visibility.set(withTiming(1, { duration: ENTER_DURATION_MS }));
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeout = setTimeout(onDismiss, getDurationMs(toast));
-    return () => clearTimeout(timeout);
-  }, [toast, onDismiss, visibility]);
+  }, [visibility]);
 
   return (
-    <Animated.View role="status" style={[styles.toast, !action && styles.passive, appearStyle]}>
-      {isError && <Icon icon={CircleAlert} size={16} color="page" />}
+    <Animated.View role="status" style={[styles.toast, appearStyle]}>
+      {isError && (
+        <View style={styles.icon}>
+          <Icon icon={CircleAlert} size={16} color="page" />
+        </View>
+      )}
       <AppText size={13} weight={500} color="page" numberOfLines={4} style={styles.message}>
         {message}
       </AppText>
       {action && (
         <Tappable
-          hitSlop={15}
+          style={styles.action}
           onPress={() => {
             onDismiss();
             action.onPress();
@@ -63,20 +64,32 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss(): void }) {
   );
 }
 
+/** Toasts appear below the header, so that its title and buttons stay visible and usable. */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { toast, dismissToast } = useStore(useStores().toasts);
   const hostId = useId();
   const isNewestHost = useHostIds((hostIds) => hostIds.at(-1) === hostId);
+  const isRootHost = useHostIds((hostIds) => hostIds[0] === hostId);
 
   useEffect(() => {
     useHostIds.setState((hostIds) => [...hostIds, hostId], true);
     return () => useHostIds.setState((hostIds) => hostIds.filter((id) => id !== hostId), true);
   }, [hostId]);
 
+  // The root host keeps the time, so that opening or closing a modal does not restart it.
+  useEffect(() => {
+    if (!toast || !isRootHost) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(dismissToast, getDurationMs(toast));
+    return () => clearTimeout(timeout);
+  }, [toast, isRootHost, dismissToast]);
+
   return (
-    <View style={[styles.host, { top: insets.top + 6 }]}>
+    <View style={[styles.host, { top: insets.top + HEADER_HEIGHT }]}>
       {toast && isNewestHost && <ToastView key={toast.id} toast={toast} onDismiss={dismissToast} />}
     </View>
   );
@@ -87,21 +100,23 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     left: PAGE_PADDING,
     right: PAGE_PADDING,
-    alignItems: 'center',
     pointerEvents: 'box-none',
   },
   toast: {
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 16,
-    paddingVertical: 13,
     borderRadius: RADII.card,
+    // The border separates a dark toast from Now Playing, which is dark in both themes.
+    borderWidth: 1,
+    borderColor: colors.secondaryText,
     backgroundColor: colors.text,
     boxShadow: '0 6px 16px rgba(0, 0, 0, 0.2)',
+    pointerEvents: 'box-none',
   },
-  passive: { pointerEvents: 'none' },
-  message: { flexShrink: 1 },
+  icon: { pointerEvents: 'none' },
+  message: { flex: 1, pointerEvents: 'none', paddingVertical: 13 },
+  action: { alignSelf: 'stretch', justifyContent: 'center', marginRight: -16, paddingRight: 16 },
   actionLabel: { marginLeft: 6, textDecorationLine: 'underline' },
 }));

@@ -8,6 +8,7 @@ import { getMixIcon, getSoundIcon } from '@/components/ambient/ambientIcons';
 import { MixPlayPauseButton } from '@/components/ambient/MixPlayPauseButton';
 import { MixStatus } from '@/components/ambient/MixStatus';
 import { AppText } from '@/components/ui/AppText';
+import { BottomFade } from '@/components/ui/BottomFade';
 import { Button } from '@/components/ui/Button';
 import {
   BUILT_IN_MIXES,
@@ -26,6 +27,8 @@ import { VOLUME_ROW_HEIGHT, VolumeRow } from './VolumeRow';
 
 /** The share of the window's height that the layers may take before they scroll. */
 const LAYER_LIST_HEIGHT_FRACTION = 0.2;
+const CLIPPED_HEIGHT = 10;
+const FADE_HEIGHT = 30;
 
 const LayerRow = memo(function LayerRow({ soundId, volume }: AmbientLayer) {
   const { setLayerVolume, removeSound } = useStores().ambientMix.getState();
@@ -48,15 +51,24 @@ function LayerList() {
   const styles = useStyles();
   const layers = useMixLayers();
   const availableHeight = useWindowDimensions().height * LAYER_LIST_HEIGHT_FRACTION;
-  // The half row shows that the list scrolls.
-  const maxHeight = (Math.floor(availableHeight / VOLUME_ROW_HEIGHT) + 0.6) * VOLUME_ROW_HEIGHT;
+  const visibleRowCount = Math.ceil(availableHeight / VOLUME_ROW_HEIGHT);
+  const isScrollable = layers.length > visibleRowCount;
+  // A partly visible row under a fade shows that the list scrolls.
+  const maxHeight = visibleRowCount * VOLUME_ROW_HEIGHT - (isScrollable ? CLIPPED_HEIGHT : 0);
   return (
-    <ScrollView persistentScrollbar style={{ maxHeight }} contentContainerStyle={styles.rows}>
-      {/* The newest layer is first, so that it is in view after the tap that added it. */}
-      {[...layers].reverse().map((layer) => (
-        <LayerRow key={layer.soundId} {...layer} />
-      ))}
-    </ScrollView>
+    <View>
+      <ScrollView
+        persistentScrollbar
+        style={{ maxHeight }}
+        contentContainerStyle={[styles.rows, isScrollable && styles.scrollableRows]}
+      >
+        {/* The newest layer is first, so that it is in view after the tap that added it. */}
+        {[...layers].reverse().map((layer) => (
+          <LayerRow key={layer.soundId} {...layer} />
+        ))}
+      </ScrollView>
+      {isScrollable && <BottomFade color="card" fadeHeight={FADE_HEIGHT} />}
+    </View>
   );
 }
 
@@ -154,6 +166,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   heading: { flex: 1, minHeight: 44, justifyContent: 'center' },
   rows: { paddingLeft: PAGE_PADDING, paddingRight: 6 },
+  scrollableRows: { paddingBottom: FADE_HEIGHT / 2 },
   divider: { height: 1, marginRight: 14, marginBottom: 4, backgroundColor: colors.border },
   suggestions: {
     flexDirection: 'row',

@@ -115,7 +115,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 10,
-    paddingHorizontal: 4,
+    paddingHorizontal: 6,
     paddingTop: 18,
     paddingBottom: 14,
     borderRadius: RADII.card,

@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   name: { width: 88, marginLeft: 10, marginRight: 4 },
   slider: { flex: 1 },
-  value: { minWidth: 50, height: VOLUME_ROW_HEIGHT, justifyContent: 'center' },
+  value: { minWidth: 52, height: VOLUME_ROW_HEIGHT, justifyContent: 'center' },
   removeSlot: { width: 44 },
 });

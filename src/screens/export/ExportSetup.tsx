@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TrackSummary } from '@/components/TrackSummary';
+import { BottomFade } from '@/components/ui/BottomFade';
 import { Card } from '@/components/ui/Card';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import { isJobActive, type ExportJob, type ExportOptions } from '@/domain/exportJob';
@@ -17,6 +18,7 @@ import { JobProgress } from './JobProgress';
 import { StartPanel } from './StartPanel';
 
 const PANEL_MARGIN = 12;
+const FADE_HEIGHT = 20;
 
 interface ExportSetupProps {
   plan: ExportPlan;
@@ -56,17 +58,20 @@ export function ExportSetup({ plan, currentJob, onChange }: ExportSetupProps) {
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
-        <Card style={styles.trackCard}>
-          <TrackSummary track={track} subtitle={describePlan(plan)} />
-        </Card>
-        <ExportForm
-          track={track}
-          options={options}
-          isLocked={!!activeJob}
-          onChange={changeOptions}
-        />
-      </ScrollView>
+      <View style={styles.form}>
+        <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+          <Card style={styles.trackCard}>
+            <TrackSummary track={track} subtitle={describePlan(plan)} />
+          </Card>
+          <ExportForm
+            track={track}
+            options={options}
+            isLocked={!!activeJob}
+            onChange={changeOptions}
+          />
+        </ScrollView>
+        <BottomFade color="page" fadeHeight={FADE_HEIGHT} />
+      </View>
       <View style={[styles.dock, { paddingBottom: insets.bottom + PANEL_MARGIN }]}>
         <DoubleTapGuard contentKey={activeJob ? 'progress' : 'start'}>
           <Card style={styles.panel}>
@@ -91,8 +96,9 @@ export function ExportSetup({ plan, currentJob, onChange }: ExportSetupProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 16, paddingHorizontal: PAGE_PADDING, paddingTop: 8, paddingBottom: 8 },
+  form: { flex: 1 },
+  content: { gap: 16, paddingHorizontal: PAGE_PADDING, paddingTop: 8, paddingBottom: FADE_HEIGHT },
   trackCard: { flexDirection: 'row', padding: 10 },
-  dock: { paddingHorizontal: PAGE_PADDING, paddingTop: 8 },
+  dock: { paddingHorizontal: PAGE_PADDING },
   panel: { padding: 14 },
 });

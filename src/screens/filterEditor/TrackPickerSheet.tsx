@@ -47,8 +47,9 @@ function TrackSearch({ onPress }: { onPress(track: Track): void }) {
 
 export function TrackPickerSheet({ onPick, ...sheetProps }: TrackPickerSheetProps) {
   const { showError } = useToasts();
+  const hasTracks = useStore(useStores().library, (state) => state.tracks.length > 0);
   return (
-    <Sheet {...sheetProps} isTall>
+    <Sheet {...sheetProps} isTall={hasTracks}>
       <TrackSearch onPress={(track) => onPick(track).then(sheetProps.onClose).catch(showError)} />
     </Sheet>
   );

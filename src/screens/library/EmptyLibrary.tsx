@@ -1,6 +1,4 @@
 import FolderLock from 'lucide-react-native/icons/folder-lock';
-import Music from 'lucide-react-native/icons/music';
-import Plus from 'lucide-react-native/icons/plus';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -10,6 +8,7 @@ import { useStores } from '@/hooks/useStores';
 import { useToasts } from '@/hooks/useToasts';
 
 import { PERMISSION_TEXT } from './PermissionDialog';
+import { Welcome } from './Welcome';
 
 export function EmptyLibrary({ onImport }: { onImport(kind: 'files' | 'directory'): void }) {
   const { isPermissionDenied, progress, openSystemSettings } = useStore(useStores().imports);
@@ -30,14 +29,5 @@ export function EmptyLibrary({ onImport }: { onImport(kind: 'files' | 'directory
       </EmptyState>
     );
   }
-  return (
-    <EmptyState
-      icon={Music}
-      title="No music yet"
-      message="Add songs from this device, then slow them down, speed them up or put them in a concert hall."
-    >
-      <Button label="Add music" icon={Plus} variant="solid" onPress={() => onImport('files')} />
-      <Button label="Add folder" variant="ghost" onPress={() => onImport('directory')} />
-    </EmptyState>
-  );
+  return <Welcome onImport={onImport} />;
 }

@@ -43,8 +43,13 @@ function EarSlider({ ear }: { ear: keyof typeof EARS }) {
         onCommit={saveGain}
         style={styles.slider}
       />
-      <Tappable aria-label={`Reset ${label}`} onPress={() => saveGain(1)} style={styles.value}>
-        <AppText size={12} color="secondaryText" align="right" isTabular>
+      <Tappable
+        aria-label={`Reset ${label}`}
+        hitSlop={{ right: 8 }}
+        onPress={() => saveGain(1)}
+        style={styles.value}
+      >
+        <AppText size={12} color="secondaryText" isTabular>
           {formatPercent(gain)}
         </AppText>
       </Tappable>

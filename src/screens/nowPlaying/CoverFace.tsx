@@ -31,10 +31,10 @@ export function CoverFace({ track }: { track: Track }) {
           onLayout={(event) => setTitlesHeight(event.nativeEvent.layout.height)}
           style={isStacked ? { width: coverSize } : styles.sideTitles}
         >
-          <AppText role="heading" size={20} weight={700} numberOfLines={isStacked ? 1 : 2}>
+          <AppText role="heading" size={20} weight={700} numberOfLines={isStacked ? 1 : 3}>
             {track.title}
           </AppText>
-          <AppText color="secondaryText" numberOfLines={1}>
+          <AppText color="secondaryText" numberOfLines={isStacked ? 1 : 2}>
             {track.artist ?? UNKNOWN_ARTIST}
           </AppText>
         </View>

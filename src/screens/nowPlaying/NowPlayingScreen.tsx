@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback, useEffect, useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +27,9 @@ import { SeekBar } from './SeekBar';
 import { ShortcutRow } from './ShortcutRow';
 import { TrackCard } from './TrackCard';
 import { Transport } from './Transport';
+
+/** From this window height, the controls have room for gaps between them. */
+const MIN_TALL_HEIGHT = 720;
 
 function Header({ track, onClose }: { track: Track; onClose(): void }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -54,9 +57,10 @@ function Header({ track, onClose }: { track: Track; onClose(): void }) {
 function Controls({ track }: { track: Track }) {
   const { playerActions } = useStores();
   const { showError } = useToasts();
+  const isTall = useWindowDimensions().height >= MIN_TALL_HEIGHT;
   return (
     <>
-      <View style={styles.transport}>
+      <View style={[styles.transport, isTall && styles.tallTransport]}>
         <SeekBar track={track} />
         <Transport />
       </View>
@@ -127,4 +131,5 @@ const styles = StyleSheet.create({
     paddingRight: 10,
   },
   transport: { gap: 4, paddingHorizontal: PAGE_PADDING, paddingBottom: 6 },
+  tallTransport: { gap: 12, paddingTop: 4, paddingBottom: 12 },
 });

@@ -1,11 +1,10 @@
-import AudioLines from 'lucide-react-native/icons/audio-lines';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { View } from 'react-native';
 
+import { PlayingIndicator } from '@/components/PlayingIndicator';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Effect } from '@/domain/effect';
@@ -53,7 +52,7 @@ export function EffectRow({
               In use
             </AppText>
           ) : (
-            isPreviewed && <Icon icon={AudioLines} size={16} color="accentText" />
+            isPreviewed && <PlayingIndicator />
           )
         }
         actions={
