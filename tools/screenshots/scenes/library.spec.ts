@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 
+import { dropRequests } from '../dropRequests';
 import { expect, test } from '../scene';
 
 test('empty library', async ({ app, page, capture }) => {
@@ -19,7 +20,7 @@ test('library with tracks', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: 'Close Now Playing' }).click();
   await capture('tracks');
 
-  await page.getByRole('button', { name: 'More for Blue Orbit' }).click();
+  await page.getByRole('button', { name: /^More for Summer Stripes/ }).click();
   await capture('track-menu');
 
   await page.getByRole('button', { name: 'Remove from library' }).click();
@@ -34,6 +35,31 @@ test('library with tracks', async ({ app, page, capture }) => {
   await expect(page.getByRole('button', { name: 'Sort by: Artist' })).toBeVisible();
   await page.getByRole('searchbox').fill('saxophone');
   await capture('no-matches');
+});
+
+test('adding to a filled library', async ({ app, page, capture }) => {
+  await app.importSampleMusic();
+  await dropRequests(page, 'readTags');
+  await page.getByRole('button', { name: 'Add to library' }).click();
+  await capture('add-menu');
+
+  await app.host.setModes({ isPermissionGranted: false });
+  await page.getByRole('button', { name: 'Add music' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await capture('permission-dialog');
+  await page.getByRole('button', { name: 'Not now' }).click();
+
+  await app.host.setModes({ isPermissionGranted: true });
+  await app.importFiles([await app.createAudioFile('Field Recording.flac')]);
+  await expect(page.getByText('Adding music…')).toBeVisible();
+  await capture('importing');
+});
+
+test('first import', async ({ app, page, capture }) => {
+  await dropRequests(page, 'readTags');
+  await app.importFiles([await app.createAudioFile('Field Recording.flac')]);
+  await expect(page.getByText('Adding music…')).toBeVisible();
+  await capture('first-import');
 });
 
 test('failed and missing files', async ({ app, page, capture }) => {

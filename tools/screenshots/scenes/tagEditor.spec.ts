@@ -1,7 +1,7 @@
 import { chmodSync, rmSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 
-import { ROUTES } from '../../../dev/rpc/protocol';
+import { dropRequests } from '../dropRequests';
 import { expect, test } from '../scene';
 
 const LONG_TITLE =
@@ -15,26 +15,6 @@ async function openEditor(page: Page, title: string) {
 
 const clickButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).click();
-
-/**
- * Reloads the app so that its calls that contain `text` stay pending. Resolves to a function that
- * tells whether there has been one.
- */
-async function dropRequests(page: Page, text: string) {
-  let hasDropped = false;
-  await page.routeWebSocket(`**${ROUTES.app}`, (socket) => {
-    const server = socket.connectToServer();
-    socket.onMessage((message) => {
-      if (String(message).includes(text)) {
-        hasDropped = true;
-      } else {
-        server.send(message);
-      }
-    });
-  });
-  await page.reload();
-  return () => hasDropped;
-}
 
 test('editor and cover search', async ({ app, page, capture }) => {
   await app.importSampleMusic();
