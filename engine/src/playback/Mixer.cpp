@@ -44,6 +44,7 @@ void Mixer::advanceIdleTime(double elapsedMs) {
 
 void Mixer::silenceImmediately() {
   voice_.pauseFromGain(0);
+  wasVoiceAudible_ = false;
   layers_.deactivateAllFromGain(0);
   limiter_.resetState();
 }
@@ -61,8 +62,9 @@ void Mixer::renderBlock(std::span<StereoFrame> block) {
   updateBalance(std::ssize(block));
   const std::int64_t stopCount = voice_.getStopCount();
   // A track waits until the layers have reached its balance, so that a muted ear stays silent.
-  if (voice_.isAudible() || !balance_.isRamping()) {
+  if (wasVoiceAudible_ || !balance_.isRamping()) {
     voice_.renderFrames(block);
+    wasVoiceAudible_ = voice_.isAudible();
   }
   layers_.addTo(block);
   sleepFade_.processFrames(block);
@@ -79,7 +81,7 @@ void Mixer::renderBlock(std::span<StereoFrame> block) {
 
 void Mixer::updateBalance(std::int64_t frameCount) {
   // The track's last frames are still in the limiter when the voice falls silent.
-  const bool isTrackInMix = voice_.isAudible() || balanceHoldFrameCount_ > 0;
+  const bool isTrackInMix = wasVoiceAudible_ || balanceHoldFrameCount_ > 0;
   balanceHoldFrameCount_ = voice_.isAudible() || voice_.isPlaying()
                                ? getLatencyFrames()
                                : std::max<std::int64_t>(balanceHoldFrameCount_ - frameCount, 0);

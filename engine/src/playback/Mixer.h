@@ -65,6 +65,8 @@ class Mixer {
   SleepFade sleepFade_;
   Limiter limiter_;
   EarBalance balance_;
+  // At the end of the previous block. A resumed voice counts as audible before it has rendered.
+  bool wasVoiceAudible_ = false;
   std::int64_t limiterHoldFrameCount_ = 0;
   std::int64_t balanceHoldFrameCount_ = 0;
 };

@@ -144,6 +144,19 @@ TEST_F(Transport, AppliesCallsMadeWhileTheFileIsOpening) {
   EXPECT_EQ(measureRms(recording_, &StereoFrame::right), 0);
 }
 
+TEST_F(Transport, KeepsAMutedEarSilentAcrossAPause) {
+  TrackSettings settings;
+  settings.balanceL = 0;
+  playSignal(createNoise(3, kSampleRate), settings);
+  render(0.2);
+  player_.pausePlayback();
+  render(0.2);
+  player_.startPlayback();
+  render(0.2);
+  EXPECT_EQ(measureRms(recording_, &StereoFrame::left), 0);
+  EXPECT_GT(measureRms(getOutput(0.41, 0.42), &StereoFrame::right), 0.01);
+}
+
 TEST_F(Transport, ReportsAMissingFileOnlyThroughTheCallback) {
   Completion completion = loadTrack(directory_.getPath("missing.mp3"));
   player_.startPlayback();
