@@ -2,7 +2,6 @@
 
 #include <algorithm>
 #include <array>
-#include <span>
 #include <string>
 
 #include "core/EngineError.h"
@@ -11,14 +10,26 @@ namespace undertone {
 namespace {
 
 constexpr std::array kBitratesKbps = {128, 192, 320};
-// The rates at which each codec supports all of kBitratesKbps.
-constexpr std::array kMp3SampleRates = {32000, 44100, 48000};
-constexpr std::array kAacSampleRates = {32000, 44100, 48000, 64000, 88200, 96000};
+
+struct SampleRateSupport {
+  int sampleRate;
+  // The highest of kBitratesKbps that each encoder reaches at this rate, or 0.
+  int maxMp3BitrateKbps;
+  int maxAacBitrateKbps;
+};
+
+constexpr SampleRateSupport kLossySampleRates[] = {
+    {16000, 128, 128}, {22050, 128, 192}, {24000, 128, 192}, {32000, 320, 320}, {44100, 320, 320},
+    {48000, 320, 320}, {64000, 0, 320},   {88200, 0, 320},   {96000, 0, 320},
+};
 
 // Falls back to the member of the source's family of rates: 44.1 kHz or 48 kHz.
-int chooseSampleRate(std::span<const int> supportedRates, int sourceRate) {
-  if (std::find(supportedRates.begin(), supportedRates.end(), sourceRate) != supportedRates.end()) {
-    return sourceRate;
+int chooseSampleRate(ExportFormat format, int bitrateKbps, int sourceRate) {
+  for (const auto& [sampleRate, maxMp3BitrateKbps, maxAacBitrateKbps] : kLossySampleRates) {
+    const int maxBitrateKbps = format == ExportFormat::kMp3 ? maxMp3BitrateKbps : maxAacBitrateKbps;
+    if (sampleRate == sourceRate && bitrateKbps <= maxBitrateKbps) {
+      return sourceRate;
+    }
   }
   return sourceRate % 11025 == 0 ? 44100 : 48000;
 }
@@ -47,9 +58,7 @@ OutputProperties chooseOutputProperties(ExportFormat format, std::optional<int> 
                       "bitrateKbps must be 128, 192 or 320 for a lossy format, but is " +
                           (bitrateKbps ? std::to_string(*bitrateKbps) : "null"));
   }
-  const int sampleRate = format == ExportFormat::kMp3
-                             ? chooseSampleRate(kMp3SampleRates, source.sampleRate)
-                             : chooseSampleRate(kAacSampleRates, source.sampleRate);
+  const int sampleRate = chooseSampleRate(format, *bitrateKbps, source.sampleRate);
   return {.format = format, .sampleRate = sampleRate, .bitrateKbps = *bitrateKbps};
 }
 

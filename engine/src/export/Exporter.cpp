@@ -20,6 +20,8 @@ constexpr int64_t kMaxWavAudioBytes = (int64_t{1} << 32) - (34 << 20);
 // Bounds the time between two checks for cancellation.
 constexpr size_t kRenderFrameCount = 8192;
 constexpr double kProgressStep = 0.005;
+// Lower rates use MPEG-2 packets, which spliceMp3Packets does not parse.
+constexpr int kMinMpeg1SampleRate = 32000;
 
 // Below 320 kbps the AAC encoder overshoots by more than the limiter's usual headroom.
 double getCeilingDecibels(const OutputProperties& properties) {
@@ -96,7 +98,9 @@ ExportResult exportTrack(const ExportRequest& request, const std::atomic<bool>& 
 
   const SharedFile output = createNewFile(request.outputPath);
   try {
-    const auto encode = request.format == ExportFormat::kMp3 ? encodeMp3InParallel : encodeSerially;
+    const bool isMpeg1 =
+        request.format == ExportFormat::kMp3 && properties.sampleRate >= kMinMpeg1SampleRate;
+    const auto encode = isMpeg1 ? encodeMp3InParallel : encodeSerially;
     encode(createFrameReader(renderer, isCancelled, onProgress), properties, *output, isCancelled);
     copyTagsToExport(request.source, request.outputPath, request.tags);
     throwIfCancelled(isCancelled);

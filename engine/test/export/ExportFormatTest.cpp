@@ -48,6 +48,19 @@ TEST_P(ExportEveryFormat, HasTheRequestedCodecAndBitRate) {
   }
 }
 
+TEST_P(ExportEveryFormat, KeepsALowSampleRateWhereTheBitRateAllowsIt) {
+  ExportRequest request = createFormatRequest(createNoise(1, kSourceRate));
+  request.source =
+      openFileForReading(writeWav(directory_.getPath("low.wav"), createNoise(4, 22050), 22050));
+  const int maxBitrateKbps = GetParam().formatName == "mp3" ? 128 : 192;
+  const int expectedRate = request.bitrateKbps > maxBitrateKbps ? 44100 : 22050;
+
+  runExport(request);
+
+  EXPECT_EQ(std::stoi(probeStream(request.outputPath, "sample_rate")), expectedRate);
+  EXPECT_EQ(std::ssize(decodeFile(request.outputPath)), 4 * expectedRate);
+}
+
 TEST_P(ExportEveryFormat, HasTheLengthOfItsSpansAtTheirSpeeds) {
   ExportRequest request = createFormatRequest(createTones({440}, 4, kSourceRate));
   request.track.effect.speed = 0.8;
