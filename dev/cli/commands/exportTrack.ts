@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CROSSFADE_RANGE_MS } from '@/domain/settings';
 import type { ExportRequest } from '@/services/audioEngine/audioEngine';
 import { withNodeEngine } from '../../engine/withNodeEngine';
+import { checkSegments } from '../checkSegments';
 import { getArguments, type RunCommand } from '../command';
 import { readJsonFile } from '../readJsonFile';
 import { effectSchema, gainSchema, pathSchema, segmentsSchema } from '../schemas';
@@ -18,7 +19,7 @@ const jobSchema = z.strictObject({
   balanceL: gainSchema.default(1),
   balanceR: gainSchema.default(1),
   segments: segmentsSchema.default([]),
-  layers: z.array(z.strictObject({ path: pathSchema, volume: gainSchema })).default([]),
+  layers: z.array(z.strictObject({ path: pathSchema, volume: gainSchema.default(1) })).default([]),
 });
 
 function createRequest({
@@ -44,6 +45,10 @@ export const runCommand: RunCommand = async (args) => {
     // Cancelling, unlike the default of exiting, deletes the partial file.
     for (const signal of ['SIGINT', 'SIGTERM']) {
       process.on(signal, () => audioEngine.cancelExport(JOB_ID));
+    }
+    if (request.segments.length > 0) {
+      const { durationMs } = await audioEngine.readTags(request.source, null);
+      checkSegments(request.segments, durationMs);
     }
     const startMs = performance.now();
     const result = await audioEngine.export(request);

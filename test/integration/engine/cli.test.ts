@@ -146,6 +146,24 @@ describe('export-track', () => {
     expect(result).toMatchObject({ durationMs: 2500, elapsedMs: expect.any(Number) });
   });
 
+  it.each([
+    ['a segment under 200 ms', [{ startMs: 0, endMs: 199 }], '200 ms'],
+    ['a segment past the end', [{ startMs: 3000, endMs: 4001 }], '4000 ms'],
+    [
+      'an overlap',
+      [
+        { startMs: 500, endMs: 900 },
+        { startMs: 0, endMs: 501 },
+      ],
+      'overlaps segments[0]',
+    ],
+  ])('refuses %s', (_description, segments, expectedCause) => {
+    expect(exportTrack({ outputPath: 'unused.wav', segments }).result).toEqual({
+      code: 'INVALID_ARGUMENT',
+      message: expect.stringContaining(expectedCause),
+    });
+  });
+
   it('encodes at 192 kbps by default', () => {
     exportTrack({ outputPath: 'default.mp3', format: 'mp3' });
 
