@@ -46,16 +46,15 @@ int refuseNestedOpen(AVFormatContext*, AVIOContext**, const char*, int, AVDictio
 
 }  // namespace
 
-Container::Container(const SharedFile& file) {
-  const int64_t fileSize = file->getSize();
-  if (fileSize == 0) {
+Container::Container(const SharedFile& file, ByteRange range) {
+  if (range.getSize() == 0) {
     throw EngineError(ErrorCode::kFileEmpty, "The file has 0 bytes");
   }
   silenceFfmpegLog();
 
   // FFmpeg never sees the tags around a stream: a large cover would hide the format from the
   // probe, and a trailing tag would be decoded as part of a truncated last frame.
-  audioRange_ = excludeLeadingTags(*file, {0, fileSize});
+  audioRange_ = excludeLeadingTags(*file, range);
   const AVInputFormat& inputFormat = probeFormat(file);
   fileFormat_ = findFileFormat(inputFormat);
   if (isRawStream() || fileFormat_ == FileFormat::kFlac) {

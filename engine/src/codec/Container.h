@@ -12,7 +12,7 @@ namespace undertone {
 class Container {
  public:
   // Throws kFileEmpty, kUnsupportedFormat, kDrmProtected or kDecodeFailed.
-  explicit Container(const SharedFile& file);
+  Container(const SharedFile& file, ByteRange range);
 
   FileFormat getFileFormat() const { return fileFormat_; }
   bool isRawStream() const {

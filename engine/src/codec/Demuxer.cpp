@@ -1,9 +1,16 @@
 #include "codec/Demuxer.h"
 
+extern "C" {
+#include <libavutil/intreadwrite.h>
+}
+
+#include <algorithm>
+#include <array>
 #include <cinttypes>
 #include <cstdio>
 
 #include "codec/FrameHeaders.h"
+#include "codec/Mp4Header.h"
 
 namespace undertone {
 namespace {
@@ -11,6 +18,7 @@ namespace {
 // An MP3 file that exceeds its declared size by more than this has further audio appended.
 constexpr int64_t kMaxTrailingJunkBytes = 1024;
 
+constexpr size_t kMaxMp3FrameBytes = 1441;
 constexpr int64_t kMaxAacPaddingSamples = 4096;
 
 // After a seek in Ogg, FFmpeg's timestamps and end trimming are wrong until it has read a page's
@@ -18,16 +26,24 @@ constexpr int64_t kMaxAacPaddingSamples = 4096;
 constexpr int kInexactOggPageCount = 2;
 constexpr int64_t kInexactOggDurationMs = 2200;
 
+// An interrupted download can leave a file of the full size whose remainder is zeros.
+bool endsInZeros(const File& file, ByteRange range) {
+  std::array<uint8_t, kMaxMp3FrameBytes> tail = {};
+  file.readAt(std::max<int64_t>(range.endOffset - std::ssize(tail), range.startOffset), tail);
+  return std::all_of(tail.begin(), tail.end(), [](uint8_t byte) { return byte == 0; });
+}
+
 }  // namespace
 
-Demuxer::Demuxer(const SharedFile& file)
-    : container_(file), packet_(adoptFfmpegObject(av_packet_alloc())) {
+Demuxer::Demuxer(const SharedFile& file, ByteRange range)
+    : container_(file, range), packet_(adoptFfmpegObject(av_packet_alloc())) {
   const AVStream& stream = container_.getStream();
   if (container_.isRawStream()) {
     readMp3Duration(*file);
   } else if (stream.duration > 0) {
     declaredDuration_ = stream.duration;
     if (stream.codecpar->codec_id == AV_CODEC_ID_AAC) {
+      refineEditListDuration(*file);
       readAacDuration();
     }
   }
@@ -44,6 +60,8 @@ const AVPacket* Demuxer::readPacket() {
   }
   if (container_.isRawStream()) {
     assignRawTimestamp();
+  } else if (container_.getStream().codecpar->codec_id == AV_CODEC_ID_VORBIS) {
+    correctVorbisPadding();
   }
   return packet_.get();
 }
@@ -81,7 +99,24 @@ void Demuxer::readMp3Duration(const File& file) {
   if (surplusBytes <= kMaxTrailingJunkBytes) {
     declaredDuration_ = header->duration;
     hasPadding_ = true;
-    isDurationVerified_ = surplusBytes >= 0;
+    isDurationVerified_ = surplusBytes >= 0 && !endsInZeros(file, audioRange);
+  }
+}
+
+// FFmpeg's muxer rounds the edit list to milliseconds, which would leave a click between two
+// tracks.
+void Demuxer::refineEditListDuration(const File& file) {
+  const auto mediaDuration = readMp4MediaDuration(file, container_.getAudioRange());
+  const AVIndexEntry* firstPacket = avformat_index_get_entry(&container_.getStream(), 0);
+  if (!mediaDuration || firstPacket == nullptr) {
+    return;
+  }
+  // The encoder delay has negative timestamps.
+  const int64_t duration = av_sat_add64(*mediaDuration, firstPacket->timestamp);
+  const int64_t maxRoundingError = av_rescale_q(1, kMillisecond, getTimeBase());
+  if (duration >= *declaredDuration_ - maxRoundingError &&
+      duration <= av_sat_add64(*declaredDuration_, maxRoundingError)) {
+    declaredDuration_ = duration;
   }
 }
 
@@ -118,6 +153,19 @@ void Demuxer::assignRawTimestamp() {
   packet_->duration = rawFrameDuration_;
   nextRawTimestamp_ += rawFrameDuration_;
   av_packet_free_side_data(packet_.get());
+}
+
+// The first packet decodes to no samples, so its timestamp should be negative. In a stream of one
+// page FFmpeg gives it 0, and then counts its duration as padding at the end.
+void Demuxer::correctVorbisPadding() {
+  if (!surplusVorbisPadding_) {
+    surplusVorbisPadding_ = packet_->pts == 0 ? packet_->duration : 0;
+  }
+  if (uint8_t* sideData =
+          av_packet_get_side_data(packet_.get(), AV_PKT_DATA_SKIP_SAMPLES, nullptr)) {
+    uint8_t* paddingField = sideData + 4;
+    AV_WL32(paddingField, std::max<int64_t>(AV_RL32(paddingField) - *surplusVorbisPadding_, 0));
+  }
 }
 
 // A packet's `pos` is the offset of the page on which it starts.

@@ -16,7 +16,8 @@ struct SeekPoint {
 // One thread at a time.
 class Demuxer {
  public:
-  explicit Demuxer(const SharedFile& file);
+  explicit Demuxer(const SharedFile& file) : Demuxer(file, {0, file->getSize()}) {}
+  Demuxer(const SharedFile& file, ByteRange range);
 
   const Container& getContainer() const { return container_; }
   AVRational getTimeBase() const;
@@ -46,8 +47,10 @@ class Demuxer {
 
  private:
   void readMp3Duration(const File& file);
+  void refineEditListDuration(const File& file);
   void readAacDuration();
   void assignRawTimestamp();
+  void correctVorbisPadding();
   bool skipOggPages(int pageCount);
 
   Container container_;
@@ -57,6 +60,8 @@ class Demuxer {
   bool hasPadding_ = false;
   int64_t nextRawTimestamp_ = 0;
   int64_t rawFrameDuration_ = 0;
+  // Set by the first packet.
+  std::optional<int64_t> surplusVorbisPadding_;
 };
 
 }  // namespace undertone

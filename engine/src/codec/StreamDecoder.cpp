@@ -1,4 +1,4 @@
-#include "codec/Decoder.h"
+#include "codec/StreamDecoder.h"
 
 #include <algorithm>
 
@@ -17,15 +17,6 @@ constexpr int64_t kSeekRetryFactor = 4;
 
 constexpr int64_t kTailDurationMs = 1000;
 
-void checkDurationLimit(int64_t duration, AVRational timeBase) {
-  if (av_compare_ts(duration, timeBase, kMaxTrackDurationMs, kMillisecond) > 0) {
-    throw EngineError(ErrorCode::kTrackTooLong,
-                      "durationMs " +
-                          std::to_string(av_rescale_q(duration, timeBase, kMillisecond)) +
-                          " exceeds the limit of " + std::to_string(kMaxTrackDurationMs));
-  }
-}
-
 std::optional<int64_t> readLastTimestamp(Demuxer& demuxer) {
   std::optional<int64_t> timestamp;
   while (const AVPacket* packet = demuxer.readPacket()) {
@@ -38,15 +29,23 @@ std::optional<int64_t> readLastTimestamp(Demuxer& demuxer) {
 
 }  // namespace
 
-Decoder::Decoder(SharedFile file) : Decoder(std::move(file), nullptr) {}
+void checkDurationLimit(int64_t duration, AVRational timeBase) {
+  if (av_compare_ts(duration, timeBase, kMaxTrackDurationMs, kMillisecond) > 0) {
+    throw EngineError(ErrorCode::kTrackTooLong,
+                      "durationMs " +
+                          std::to_string(av_rescale_q(duration, timeBase, kMillisecond)) +
+                          " exceeds the limit of " + std::to_string(kMaxTrackDurationMs));
+  }
+}
 
-Decoder::Decoder(SharedFile file, std::shared_ptr<SeekIndex> seekIndex)
-    : file_(std::move(file)), seekIndex_(std::move(seekIndex)) {
+StreamDecoder::StreamDecoder(SharedFile file, ByteRange range, std::optional<int> outputSampleRate,
+                             std::shared_ptr<SeekIndex> seekIndex)
+    : file_(std::move(file)), range_(range), seekIndex_(std::move(seekIndex)) {
   const AVFrame& firstFrame = openStream();
   const Container& container = demuxer_->getContainer();
-  properties_ = {container.getFileFormat(), firstFrame.sample_rate,
+  properties_ = {container.getFileFormat(), outputSampleRate.value_or(firstFrame.sample_rate),
                  firstFrame.ch_layout.nb_channels, codec_->getBitsPerSample()};
-  checkAudioLimits(properties_.channelCount, properties_.sampleRate);
+  checkAudioLimits(properties_.channelCount, firstFrame.sample_rate);
   timeBase_ = demuxer_->getTimeBase();
 
   if (const auto duration = demuxer_->getDeclaredDuration()) {
@@ -71,11 +70,11 @@ Decoder::Decoder(SharedFile file, std::shared_ptr<SeekIndex> seekIndex)
   restartBufferAt(firstFrame);
 }
 
-std::unique_ptr<Decoder> Decoder::createSibling() const {
-  return std::unique_ptr<Decoder>(new Decoder(file_, seekIndex_));
+std::unique_ptr<StreamDecoder> StreamDecoder::createSibling() const {
+  return std::make_unique<StreamDecoder>(file_, range_, getSampleRate(), seekIndex_);
 }
 
-int64_t Decoder::measureFrameCount() {
+int64_t StreamDecoder::measureFrameCount() {
   if (!frameCount_) {
     const auto sibling = createSibling();
     const int64_t lastPacketIndex = convertToFrameIndex(sibling->findLastPacketTimestamp());
@@ -88,7 +87,7 @@ int64_t Decoder::measureFrameCount() {
   return *frameCount_;
 }
 
-size_t Decoder::readFrames(std::span<StereoFrame> output) {
+size_t StreamDecoder::readFrames(std::span<StereoFrame> output) {
   // The buffer is ahead only after a seek that threw, or when the file has been overwritten.
   position_ = std::max(position_, bufferPosition_);
   size_t totalCount = 0;
@@ -109,7 +108,7 @@ size_t Decoder::readFrames(std::span<StereoFrame> output) {
   return totalCount;
 }
 
-void Decoder::seekToFrame(int64_t frameIndex) {
+void StreamDecoder::seekToFrame(int64_t frameIndex) {
   const int64_t maxFrameIndex = convertMsToFrames(kMaxTrackDurationMs);
   position_ = std::clamp<int64_t>(frameIndex, 0, maxFrameIndex);
   const bool isBuffered = position_ >= bufferPosition_ && position_ <= getBufferEnd();
@@ -118,13 +117,13 @@ void Decoder::seekToFrame(int64_t frameIndex) {
   }
 }
 
-bool Decoder::extendSeekIndex() {
+bool StreamDecoder::extendSeekIndex() {
   return seekIndex_ && seekIndex_->scanNextPackets();
 }
 
 // Returns the first frame.
-const AVFrame& Decoder::openStream() {
-  auto demuxer = std::make_unique<Demuxer>(file_);
+const AVFrame& StreamDecoder::openStream() {
+  auto demuxer = std::make_unique<Demuxer>(file_, range_);
   codec_ = std::make_unique<AudioCodec>(*demuxer);
   demuxer_ = std::move(demuxer);
   const AVFrame* frame = codec_->decodeFrame(*demuxer_);
@@ -135,7 +134,7 @@ const AVFrame& Decoder::openStream() {
 }
 
 // Leaves the buffer at or before `frameIndex`; readFrames decodes the rest of the way.
-void Decoder::seekStream(int64_t frameIndex) {
+void StreamDecoder::seekStream(int64_t frameIndex) {
   const int64_t preRollCount = convertMsToFrames(codec_->getPreRollMs());
   const int64_t preRollIndex = frameIndex - preRollCount;
   for (int64_t margin = 0; preRollIndex - margin > 0;
@@ -150,7 +149,7 @@ void Decoder::seekStream(int64_t frameIndex) {
 }
 
 // Loads the first frame from about `frameIndex` whose timestamp is known, or returns false.
-bool Decoder::startDecodingAt(int64_t frameIndex) {
+bool StreamDecoder::startDecodingAt(int64_t frameIndex) {
   const int64_t timestamp = convertToTimestamp(frameIndex);
   if (!seekDemuxer(timestamp)) {
     return false;
@@ -165,7 +164,7 @@ bool Decoder::startDecodingAt(int64_t frameIndex) {
   return false;
 }
 
-bool Decoder::seekDemuxer(int64_t timestamp) {
+bool StreamDecoder::seekDemuxer(int64_t timestamp) {
   if (!seekIndex_) {
     return demuxer_->seekToTimestamp(timestamp);
   }
@@ -174,7 +173,7 @@ bool Decoder::seekDemuxer(int64_t timestamp) {
 }
 
 // Moves the demuxer, so a call of seekStream must follow.
-int64_t Decoder::findLastPacketTimestamp() {
+int64_t StreamDecoder::findLastPacketTimestamp() {
   const int64_t declaredEnd = demuxer_->getDeclaredDuration().value_or(0);
   const int64_t tailTimestamp =
       seekIndex_ ? std::numeric_limits<int64_t>::max()
@@ -184,18 +183,18 @@ int64_t Decoder::findLastPacketTimestamp() {
       return *timestamp;
     }
   }
-  Demuxer scanner(file_);
+  Demuxer scanner(file_, range_);
   return readLastTimestamp(scanner).value_or(originTimestamp_);
 }
 
-void Decoder::restartBufferAt(const AVFrame& frame) {
+void StreamDecoder::restartBufferAt(const AVFrame& frame) {
   converter_->resetState();
   converter_->convertFrame(frame, buffer_);
   bufferPosition_ = frame.pts != AV_NOPTS_VALUE ? convertToFrameIndex(frame.pts) : 0;
 }
 
 // Replaces the buffer with the frames that follow it, or returns false at the end of the stream.
-bool Decoder::fillBuffer() {
+bool StreamDecoder::fillBuffer() {
   const AVFrame* frame = codec_->decodeFrame(*demuxer_);
   if (frame == nullptr) {
     return false;
@@ -212,13 +211,13 @@ bool Decoder::fillBuffer() {
 }
 
 // A damaged file can hold any timestamp, so the result is bounded well inside int64_t.
-int64_t Decoder::convertToFrameIndex(int64_t timestamp) const {
+int64_t StreamDecoder::convertToFrameIndex(int64_t timestamp) const {
   constexpr int64_t kBound = int64_t{1} << 48;
   const int64_t elapsed = av_sat_sub64(timestamp, originTimestamp_);
   return std::clamp(av_rescale_q(elapsed, timeBase_, {1, getSampleRate()}), -kBound, kBound);
 }
 
-int64_t Decoder::convertToTimestamp(int64_t frameIndex) const {
+int64_t StreamDecoder::convertToTimestamp(int64_t frameIndex) const {
   return av_sat_add64(originTimestamp_, av_rescale_q(frameIndex, {1, getSampleRate()}, timeBase_));
 }
 

@@ -17,39 +17,23 @@
 
 namespace undertone {
 
-// Streams a file as stereo float frames at the file's own sample rate, without the encoder's delay
-// and padding. One thread at a time, never the audio thread. Every method may throw EngineError.
-class Decoder {
+// Implements Decoder, whose comments apply, for the one audio stream in a byte range of a file.
+class StreamDecoder {
  public:
-  explicit Decoder(SharedFile file);
+  // Without `outputSampleRate`, frames have the stream's own rate.
+  StreamDecoder(SharedFile file, ByteRange range, std::optional<int> outputSampleRate,
+                std::shared_ptr<SeekIndex> seekIndex = nullptr);
 
-  // Returns a second decoder of the file, at frame 0, that shares this one's seek index. The two
-  // may be used on different threads.
-  std::unique_ptr<Decoder> createSibling() const;
-
+  std::unique_ptr<StreamDecoder> createSibling() const;
   const AudioProperties& getProperties() const { return properties_; }
   int getSampleRate() const { return properties_.sampleRate; }
-
-  // Returns the decoded length. The first call scans the packets of a file whose header has no
-  // reliable length, so playback should rely on readFrames to find the end.
   int64_t measureFrameCount();
-
-  // Returns the index of the frame that readFrames returns next.
   int64_t getPosition() const { return position_; }
-
-  // Returns the frame count, which is less than the size of `output` only at the end of the file.
   size_t readFrames(std::span<StereoFrame> output);
-
-  // Sample-exact. After a seek past the end, readFrames returns 0.
   void seekToFrame(int64_t frameIndex);
-
-  // Indexes the next part of the file, in about a millisecond, and returns whether more remains.
-  // Call it when idle: a seek beyond the indexed part must first scan up to its target.
   bool extendSeekIndex();
 
  private:
-  Decoder(SharedFile file, std::shared_ptr<SeekIndex> seekIndex);
-
   const AVFrame& openStream();
   void seekStream(int64_t frameIndex);
   bool startDecodingAt(int64_t frameIndex);
@@ -65,6 +49,7 @@ class Decoder {
   int64_t convertToTimestamp(int64_t frameIndex) const;
 
   SharedFile file_;
+  ByteRange range_;
   // Null unless the file is a raw stream.
   std::shared_ptr<SeekIndex> seekIndex_;
   std::unique_ptr<Demuxer> demuxer_;
@@ -82,5 +67,8 @@ class Decoder {
   int64_t bufferPosition_ = 0;
   int64_t position_ = 0;
 };
+
+// Throws kTrackTooLong.
+void checkDurationLimit(int64_t duration, AVRational timeBase);
 
 }  // namespace undertone

@@ -44,7 +44,6 @@ TEST_P(DecoderFormatTest, DetectsThePropertiesFromTheContent) {
 }
 
 TEST_P(DecoderFormatTest, DecodesTheSourceSignal) {
-  // FFmpeg ends a Vorbis file of a single page, about a second, 128 samples early.
   const Signal source = createTones({440}, 1.5, kSampleRate);
   Signal decoded = decodeFile(writeTrack(source));
   EXPECT_NEAR(measureAmplitude(decoded, 440, kSampleRate), 0.2, 0.02);
@@ -52,6 +51,18 @@ TEST_P(DecoderFormatTest, DecodesTheSourceSignal) {
     ASSERT_EQ(decoded.size(), source.size());
     std::transform(decoded.begin(), decoded.end(), source.begin(), decoded.begin(), std::minus());
     EXPECT_LT(measureRms(decoded), 0.007);
+  }
+}
+
+TEST_P(DecoderFormatTest, KeepsTheLengthOfAShortLoopToTheSample) {
+  const Signal tone = createTones({440}, 1, kSampleRate);
+  for (const int64_t frameCount : {10'007, 40'990}) {
+    const std::string path = writeTrack(SignalView(tone).first(frameCount));
+    const int64_t decodedCount = std::ssize(decodeFile(path));
+    EXPECT_EQ(Decoder(openFileForReading(path)).measureFrameCount(), decodedCount);
+    if (GetParam().isGapless) {
+      EXPECT_EQ(decodedCount, frameCount);
+    }
   }
 }
 

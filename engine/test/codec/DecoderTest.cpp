@@ -103,6 +103,15 @@ TEST_F(DecoderTest, JoinsAToneSplitAcrossTwoMp3Files) {
   EXPECT_LT(measureDiscontinuity(sliceSeconds(joined, 0.1, 0.9, kSampleRate)), 0.02);
 }
 
+TEST_F(DecoderTest, MeasuresTheDecodedLengthOfAnMp3FileThatEndsInZeros) {
+  const std::string path = writeTone("partial.mp3", {}, 4);
+  std::string bytes = readBytes(path);
+  std::fill(bytes.begin() + bytes.size() / 2, bytes.end(), 0);
+  writeBytes(path, bytes);
+  EXPECT_NEAR(Decoder(openFileForReading(path)).measureFrameCount(), 2 * kSampleRate,
+              0.1 * kSampleRate);
+}
+
 TEST_F(DecoderTest, SiblingsShareTheSeekIndex) {
   Decoder decoder(openFileForReading(writeTone("long.mp3", {"-ar", "8000"}, 80)));
   const auto sibling = decoder.createSibling();
