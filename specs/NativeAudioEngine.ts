@@ -29,6 +29,7 @@ export interface Spec extends TurboModule {
   storeCover(image: CodegenTypes.UnsafeObject, coverDirectory: string): Promise<string>;
   getAudioChecksum(source: CodegenTypes.UnsafeObject): Promise<string>;
   getFileChecksum(source: CodegenTypes.UnsafeObject): Promise<string>;
+  measureIntactDuration(source: CodegenTypes.UnsafeObject): Promise<number>;
   copyFile(
     source: CodegenTypes.UnsafeObject,
     destination: CodegenTypes.UnsafeObject,

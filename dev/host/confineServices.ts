@@ -75,6 +75,7 @@ export function confineServices(services: FileServices, dataDirectory: string): 
     loadLayer: (_id, filePath) => checkReadPath(filePath),
     getAudioChecksum: (source) => checkSource(source),
     getFileChecksum: (source) => checkSource(source),
+    measureIntactDuration: (source) => checkSource(source),
     getWaveform: (_requestId, source) => checkSource(source),
     readTags(source, coverDirectory) {
       checkSource(source);

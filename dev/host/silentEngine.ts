@@ -89,6 +89,7 @@ export function createSilentEngine(): NodeEngine {
       }
     },
     loadLayer: (id) => fake.loadLayer(id, placeholder.path),
+    measureIntactDuration: async (source) => (await readTags(source, null)).durationMs,
     async getWaveform(requestId, source, bucketDurationMs) {
       const { durationMs } = await readTags(source, null);
       disk.writeFile(placeholder.path, encodeFakeAudio({ durationMs }));

@@ -162,6 +162,8 @@ export function createFakeAudioEngine(disk: FakeDisk) {
     },
     emitWaveformProgress: waveformProgress.emit,
     emitExportProgress: exportProgress.emit,
-    emitError: error.emit,
+    emitError(event: Pick<EngineErrorEvent, 'code'> & Partial<EngineErrorEvent>): void {
+      error.emit({ message: '', playbackId: null, layerId: null, ...event });
+    },
   };
 }

@@ -56,6 +56,9 @@ export function createFakeEngineFiles(disk: FakeDisk) {
     async getFileChecksum(source) {
       return hashText(disk.readText(disk.consumeSource(source)));
     },
+    async measureIntactDuration(source) {
+      return readFakeAudio(disk, disk.consumeSource(source)).durationMs;
+    },
     async copyFile(source, destination) {
       const sourcePath = disk.consumeSource(source);
       disk.writeFile(disk.consumeSource(destination), disk.readFile(sourcePath));

@@ -78,6 +78,9 @@ class AudioEngineModule final : public NativeAudioEngineCxxSpec<AudioEngineModul
   Promise getFileChecksum(jsi::Runtime& runtime, Value source) {
     return startRequest(runtime, __func__, {source});
   }
+  Promise measureIntactDuration(jsi::Runtime& runtime, Value source) {
+    return startRequest(runtime, __func__, {source});
+  }
   Promise copyFile(jsi::Runtime& runtime, Value source, Value destination) {
     return startRequest(runtime, __func__, {source, destination});
   }

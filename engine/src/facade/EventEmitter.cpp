@@ -3,6 +3,16 @@
 #include "facade/ValueCreation.h"
 
 namespace undertone {
+namespace {
+
+Value createErrorPayload(const EngineError& error, Value playbackId, Value layerId) {
+  return Value::Object{{"code", getErrorCodeName(error.getCode())},
+                       {"message", error.what()},
+                       {"playbackId", std::move(playbackId)},
+                       {"layerId", std::move(layerId)}};
+}
+
+}  // namespace
 
 void EventEmitter::onPosition(PlaybackId playbackId, double positionMs) {
   emitEvent("onPosition",
@@ -19,9 +29,11 @@ void EventEmitter::onSleepTimerExpired() {
 }
 
 void EventEmitter::onError(const EngineError& error, std::optional<PlaybackId> playbackId) {
-  emitEvent("onError", Value::Object{{"code", getErrorCodeName(error.getCode())},
-                                     {"message", error.what()},
-                                     {"playbackId", createValue(playbackId)}});
+  emitEvent("onError", createErrorPayload(error, createValue(playbackId), Value()));
+}
+
+void EventEmitter::onLayerError(const EngineError& error, const std::string& layerId) {
+  emitEvent("onError", createErrorPayload(error, Value(), layerId));
 }
 
 void EventEmitter::onWaveformProgress(std::int64_t requestId, size_t startIndex,

@@ -22,6 +22,7 @@ class EventEmitter final : public PlayerListener {
   void onEnded(PlaybackId playbackId, std::optional<PlaybackId> nextPlaybackId) override;
   void onSleepTimerExpired() override;
   void onError(const EngineError& error, std::optional<PlaybackId> playbackId) override;
+  void onLayerError(const EngineError& error, const std::string& layerId) override;
   void onWaveformProgress(std::int64_t requestId, size_t startIndex,
                           std::span<const uint8_t> peaks);
   void onExportProgress(const std::string& jobId, double progress);

@@ -1,4 +1,5 @@
 #include "codec/Checksums.h"
+#include "codec/IntactDuration.h"
 #include "facade/ArgumentParsing.h"
 #include "facade/Methods.h"
 #include "facade/ValueCreation.h"
@@ -74,6 +75,13 @@ void startFileChecksum(EngineContext& context, const Arguments& arguments,
                                   onOutcome);
 }
 
+void startIntactDuration(EngineContext& context, const Arguments& arguments,
+                         const OutcomeCallback& onOutcome) {
+  const FileOpener openSource = parseFileSource(arguments.getArgument(0, "source"));
+  context.metadataJobs.submitJob([=](const auto&) { return measureIntactDurationMs(openSource()); },
+                                 onOutcome);
+}
+
 void startCopyFile(EngineContext& context, const Arguments& arguments,
                    const OutcomeCallback& onOutcome) {
   const FileOpener openSource = parseFileSource(arguments.getArgument(0, "source"));
@@ -132,6 +140,7 @@ void addFileMethods(MethodTable& table) {
       {"writeTags", startWriteTags},
       {"getAudioChecksum", startAudioChecksum},
       {"getFileChecksum", startFileChecksum},
+      {"measureIntactDuration", startIntactDuration},
       {"copyFile", startCopyFile},
       {"isPartialOverwrite", startPartialOverwriteCheck},
       {"getWaveform", startWaveform},

@@ -251,7 +251,7 @@ WorkerThread::Delay Player::runControlStep() {
   }
   for (const auto& [id, stream] : layersById_) {
     if (const std::optional<EngineError> error = stream->takeDecodeError()) {
-      listener_.onError({error->getCode(), "layer \"" + id + "\": " + error->what()}, std::nullopt);
+      listener_.onLayerError(*error, id);
     }
   }
   trackSources_.updateStreams();

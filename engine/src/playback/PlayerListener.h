@@ -2,6 +2,7 @@
 
 #include <cstdint>
 #include <optional>
+#include <string>
 
 #include "core/EngineError.h"
 
@@ -23,9 +24,12 @@ class PlayerListener {
   // An end-of-track timer reports this before the track's onEnded.
   virtual void onSleepTimerExpired() = 0;
 
-  // `playbackId` is the track that failed and stopped. It is empty for an error of the output or of
-  // a layer, and for an invalid argument of a method that has no callback.
+  // `playbackId` is the track that failed and stopped. It is empty for an error of the output, and
+  // for an invalid argument of a method that has no callback.
   virtual void onError(const EngineError& error, std::optional<PlaybackId> playbackId) = 0;
+
+  // The layer failed after it was loaded, and becomes inactive when its buffer is empty.
+  virtual void onLayerError(const EngineError& error, const std::string& layerId) = 0;
 };
 
 }  // namespace undertone

@@ -112,6 +112,20 @@ TEST_F(Layers, KeepsATrackOutOfAMutedEarAsItStartsAndPauses) {
   EXPECT_EQ(measureRms(recording_, &StereoFrame::left), 0);
 }
 
+TEST_F(Layers, KeepsATrackOutOfAMutedEarAsItResumes) {
+  TrackSettings settings;
+  settings.balanceL = 0;
+  playLayer("silence", Signal(kSampleRate));
+  playSignal(createNoise(3, kSampleRate), settings);
+  render(0.5);
+  player_.pausePlayback();
+  render(0.5);
+  player_.startPlayback();
+  render(0.5);
+  EXPECT_EQ(measureRms(recording_, &StereoFrame::left), 0);
+  EXPECT_GT(measureRms(getOutput(1.05, 1.1), &StereoFrame::right), 0.01);
+}
+
 TEST_F(Layers, LimitsALoudMasterWithALayer) {
   playSignal(createTones({1000}, 2, kSampleRate, 1));
   playLayer("rain", createNoise(1, kSampleRate, 0.8));
@@ -149,6 +163,16 @@ TEST_F(Layers, ReportsAFileThatDoesNotDecode) {
   render(1.2);
   EXPECT_EQ(completion.get(), "UNSUPPORTED_FORMAT");
   EXPECT_EQ(output_.activeRenderer, nullptr);
+}
+
+TEST_F(Layers, NamesALayerThatFailsWhileItPlays) {
+  const std::string path = writeFile(createTone(5));
+  loadLayer("rain", path);
+  player_.setLayer("rain", 1, true);
+  render(0.5);
+  writeBytes(path, "");
+  render(3);
+  EXPECT_THAT(listener_.getEvents(), ElementsAre("UNSUPPORTED_FORMAT rain"));
 }
 
 TEST_F(Layers, RefusesToActivateALayerThatIsNotLoaded) {

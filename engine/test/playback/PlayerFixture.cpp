@@ -38,6 +38,10 @@ void RecordingListener::onError(const EngineError& error, std::optional<Playback
   recordEvent(playbackId ? codeName + " " + std::to_string(*playbackId) : codeName);
 }
 
+void RecordingListener::onLayerError(const EngineError& error, const std::string& layerId) {
+  recordEvent(std::string(getErrorCodeName(error.getCode())) + " " + layerId);
+}
+
 std::vector<RecordingListener::Position> RecordingListener::getPositions() const {
   const std::lock_guard lock(mutex_);
   return positions_;

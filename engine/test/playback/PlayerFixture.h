@@ -40,6 +40,7 @@ class RecordingListener : public PlayerListener {
   void onEnded(PlaybackId playbackId, std::optional<PlaybackId> nextPlaybackId) override;
   void onSleepTimerExpired() override;
   void onError(const EngineError& error, std::optional<PlaybackId> playbackId) override;
+  void onLayerError(const EngineError& error, const std::string& layerId) override;
 
   std::vector<Position> getPositions() const;
   // Returns the other events, such as "ended 1", "ended 1 next 2", "expired" and "IO_FAILED 1".

@@ -3,9 +3,8 @@ import { isKnownSound, type AmbientSound } from '@/domain/ambientSound';
 import { AppError, getErrorDetail } from '@/domain/errors';
 import type { Services } from '@/services/services';
 
-const BUCKET_DURATION_MS = 100;
-/** Distinct from the ids of displayed waveforms, whose progress and cancellation go by id. */
-const VERIFICATION_REQUEST_ID = -1;
+/** Less than one Opus packet. */
+const DURATION_TOLERANCE_MS = 10;
 
 type SoundServices = Pick<Services, 'ambientFetcher' | 'audioEngine' | 'fileSystem'>;
 
@@ -17,12 +16,11 @@ export function createSoundFiles({ ambientFetcher, audioEngine, fileSystem }: So
   /** Resolves to the file's size when the whole file decodes to the catalogue's duration. */
   async function verifyDownload(sound: AmbientSound, path: string): Promise<number> {
     try {
-      const [{ sizeBytes }, peaks] = await Promise.all([
+      const [{ sizeBytes }, decodedMs] = await Promise.all([
         audioEngine.readTags({ path }, null),
-        audioEngine.getWaveform(VERIFICATION_REQUEST_ID, { path }, BUCKET_DURATION_MS),
+        audioEngine.measureIntactDuration({ path }),
       ]);
-      const decodedMs = peaks.length * BUCKET_DURATION_MS;
-      if (decodedMs < sound.durationMs - BUCKET_DURATION_MS) {
+      if (decodedMs < sound.durationMs - DURATION_TOLERANCE_MS) {
         throw new Error(`decoded ${decodedMs} ms, expected ${sound.durationMs} ms`);
       }
       return sizeBytes;

@@ -93,6 +93,8 @@ export interface EngineErrorEvent {
   message: string;
   /** The track that failed and stopped, or null for an error of the output or of a layer. */
   playbackId: number | null;
+  /** The layer that failed after it was loaded, or null. */
+  layerId: string | null;
 }
 
 export interface WaveformProgressEvent {
@@ -152,6 +154,8 @@ export interface AudioEngine {
   getAudioChecksum(source: FileSource): Promise<string>;
   /** Hashes every byte of the file. */
   getFileChecksum(source: FileSource): Promise<string>;
+  /** Decodes the whole file, and resolves to the milliseconds of audio that are not damaged. */
+  measureIntactDuration(source: FileSource): Promise<number>;
   /** Replaces the content of `destination` with that of `source`, and flushes it to storage. */
   copyFile(source: FileSource, destination: FileSource): Promise<void>;
   /** True when `source` holds only what interrupted copies of the two files over it can leave. */

@@ -69,6 +69,7 @@ export function createAudioEngine(native: NativeEngine): AudioEngine {
     storeCover: wrapRequest(native.storeCover),
     getAudioChecksum: wrapRequest(native.getAudioChecksum),
     getFileChecksum: wrapRequest(native.getFileChecksum),
+    measureIntactDuration: wrapRequest(native.measureIntactDuration),
     copyFile: wrapRequest(native.copyFile),
     isPartialOverwrite: wrapRequest(native.isPartialOverwrite),
     getWaveform: wrapRequest(native.getWaveform),

@@ -67,6 +67,11 @@ describe('getAmbientPlayback', () => {
     expect(getMix().status).toBe('paused');
   });
 
+  it('removes only the layer that fails while it plays', () => {
+    app.services.audioEngine.emitError({ code: 'IO_FAILED', layerId: 'rain' });
+    expect(getMix().layers.map(({ soundId }) => soundId)).toEqual(['wind']);
+  });
+
   it('pauses the mix when the output fails', () => {
     app.services.audioEngine.emitError({ code: 'OUTPUT_FAILED', message: '', playbackId: null });
     expect(getMix().status).toBe('paused');

@@ -9,12 +9,17 @@ import type { SoundStore } from './soundStore';
 export function connectMixToEngine(context: StoreContext, mix: MixStore, sounds: SoundStore) {
   const { audioEngine } = context.services;
   const { showError } = context.toasts.getState();
+
+  function dropFailedSound(soundId: string) {
+    mix.getState().removeSound(soundId);
+    sounds.getState().discardSound(soundId).catch(showError);
+  }
+
   const layerPlayer = createLayerPlayer({
     audioEngine,
     resolveSoundPath: sounds.getState().prepareSound,
     onLoadError(soundId, error) {
-      mix.getState().removeSound(soundId);
-      sounds.getState().discardSound(soundId).catch(showError);
+      dropFailedSound(soundId);
       showError(error);
     },
   });
@@ -30,9 +35,12 @@ export function connectMixToEngine(context: StoreContext, mix: MixStore, sounds:
     layerPlayer.setLayers(status === 'playing' ? layers : []);
   });
 
-  audioEngine.onError(({ code }) => {
-    // The engine has deactivated every layer.
-    if (code === 'OUTPUT_FAILED') {
+  // The player shows the message of every engine error.
+  audioEngine.onError(({ code, layerId }) => {
+    if (layerId !== null) {
+      dropFailedSound(layerId);
+    } else if (code === 'OUTPUT_FAILED') {
+      // The engine has deactivated every layer.
       mix.getState().pauseMix();
     }
   });

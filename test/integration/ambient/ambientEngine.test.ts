@@ -119,6 +119,7 @@ describe('downloadFile', () => {
 
   it.each([
     ['a truncated loop', rainBytes.subarray(0, rainBytes.length * 0.98)],
+    ['a loop with a zeroed middle', Buffer.from(rainBytes).fill(0, 300_000, 301_000)],
     ['a web page', '<html>Sign in to this network</html>'],
     ['an empty file', ''],
   ])('refuses %s', async (_description, bytes) => {
