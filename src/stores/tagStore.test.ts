@@ -320,6 +320,17 @@ describe('loadTagStore', () => {
     expect(disk.readText(track.uri)).toBe(originalText);
   });
 
+  it('reports a pending repair of a track beyond the first page of the library', async () => {
+    await abandonOverwrite();
+    await addTracks(
+      app,
+      Array.from({ length: 50 }, (_, index) => `0${index}`),
+    );
+    services.mediaFiles.makeMissing(track.uri);
+    await restartApp();
+    expect(app.stores.toasts.getState().toast.message).toContain('didn’t finish');
+  });
+
   it('makes an edited copy from the backup of a file that cannot be restored', async () => {
     await abandonOverwrite();
     services.mediaFiles.makeReadOnly(track.uri);

@@ -73,13 +73,13 @@ export async function loadTagStore(stores: CoreStores): Promise<TagStore> {
     );
   }
 
-  function reportRecovery({ save, state }: RecoveredSave) {
+  async function reportRecovery({ save, state }: RecoveredSave) {
     const saveCopy = () =>
       runSave(save.trackId, (track) => saveRecoveredCopy(context, save, track.fileFormat)).then(
         () => showToast('Saved as an edited copy'),
         showError,
       );
-    if (!stores.library.getState().tracksById.has(save.trackId)) {
+    if (!(await findTrack(context, save.trackId))) {
       return;
     }
     if (state === 'original') {
@@ -92,7 +92,9 @@ export async function loadTagStore(stores: CoreStores): Promise<TagStore> {
     }
   }
 
-  (await recoverSaves(context)).forEach(reportRecovery);
+  for (const recoveredSave of await recoverSaves(context)) {
+    reportRecovery(recoveredSave).catch(showError);
+  }
 
   return {
     saveTags: (trackId, changes, signal) =>
