@@ -20,20 +20,20 @@ describe('MiniPlayer', () => {
     expect(screen.getByText('Nightcore · 2 sounds')).toBeOnTheScreen();
   });
 
-  it('leads to Now Playing, which shows the layer count', async () => {
+  it('navigates to Now Playing, which shows the layer count', async () => {
     await renderWithMix(await startPlaying(['A']));
     await pressControl('Now playing: A');
     expect(screen.getByRole('button', { name: 'Ambient, 2 sounds' })).toHaveTextContent('Ambient2');
   });
 
-  it('stays, and resumes a mix that was paused from it', async () => {
+  it('stays visible, and resumes a mix that was paused from it', async () => {
     const app = await renderWithMix(await startStores());
     await pressControl('Pause mix');
     await pressControl('Play mix');
     expect(getEngineLayerIds(app)).toEqual(['rain', 'wind']);
   });
 
-  it('leaves when the mix is stopped', async () => {
+  it('is hidden when the mix is stopped', async () => {
     await renderWithMix(await startStores());
     expect(queryMixSummary()).toBeOnTheScreen();
     await pressControl('Stop mix');

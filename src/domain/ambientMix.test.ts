@@ -42,11 +42,11 @@ describe('hasSameLayers', () => {
     expect(hasSameLayers([RAIN, WIND], [WIND, RAIN])).toBe(true);
   });
 
-  it('tells volumes apart', () => {
+  it('is false for different volumes', () => {
     expect(hasSameLayers([RAIN], [{ ...RAIN, volume: 0.6 }])).toBe(false);
   });
 
-  it('tells a subset apart', () => {
+  it('is false for a subset', () => {
     expect(hasSameLayers([RAIN], [RAIN, WIND])).toBe(false);
   });
 });

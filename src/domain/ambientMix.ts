@@ -72,6 +72,6 @@ export function validateMixName(name: string, existingMixes: SavedMix[]): string
   if (key === '') {
     return 'Enter a name for this mix.';
   }
-  const isTaken = existingMixes.some((mix) => mix.name.toLowerCase() === key);
-  return isTaken ? 'You already have a mix with this name.' : null;
+  const isDuplicate = existingMixes.some((mix) => mix.name.toLowerCase() === key);
+  return isDuplicate ? 'You already have a mix with this name.' : null;
 }

@@ -39,7 +39,7 @@ export function describeEffect(effect: EffectParameters): string {
   return description || 'Original sound';
 }
 
-/** Says what deleting an effect changes. */
+/** Describes what deleting an effect changes. */
 export function describeEffectDeletion({ trackCount, segmentCount }: EffectUsage): string {
   const users = [
     ...(trackCount > 0 ? [formatCount(trackCount, 'track')] : []),

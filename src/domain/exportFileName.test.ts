@@ -1,7 +1,7 @@
 import { createExportFileName } from './exportFileName';
 
-function createName(title, label = null, takenNames = []) {
-  return createExportFileName({ title, label, format: 'm4a' }, takenNames);
+function createName(title, label = null, existingNames = []) {
+  return createExportFileName({ title, label, format: 'm4a' }, existingNames);
 }
 
 describe('createExportFileName', () => {
@@ -52,7 +52,7 @@ describe('createExportFileName', () => {
     expect(name).toMatch(new RegExp(`^${character}+ \\(${character}+\\) \\(2\\)\\.m4a$`, 'u'));
   });
 
-  it('takes the first free copy number', () => {
+  it('uses the lowest unused copy number', () => {
     expect(createName('Song', null, ['Song.m4a', 'Song (2).m4a'])).toBe('Song (3).m4a');
   });
 

@@ -48,15 +48,15 @@ function getComparisonKey(fileName: string): string {
   return fileName.normalize('NFC').toLowerCase();
 }
 
-/** Returns a name such as "Evening Tide (Nightcore).m4a" that is not among `takenNames`. */
-export function createExportFileName(parts: FileNameParts, takenNames: string[]): string {
+/** Returns a name such as "Evening Tide (Nightcore).m4a" that is not among `existingNames`. */
+export function createExportFileName(parts: FileNameParts, existingNames: string[]): string {
   const title = sanitizePart(parts.title, MAX_TITLE_BYTES) || FALLBACK_TITLE;
   const label = sanitizePart(parts.label ?? '', MAX_LABEL_BYTES);
   const baseName = label ? `${title} (${label})` : title;
-  const takenKeys = new Set(takenNames.map(getComparisonKey));
+  const existingKeys = new Set(existingNames.map(getComparisonKey));
 
   let fileName = escapeReservedName(`${baseName}.${parts.format}`);
-  for (let copyNumber = 2; takenKeys.has(getComparisonKey(fileName)); copyNumber++) {
+  for (let copyNumber = 2; existingKeys.has(getComparisonKey(fileName)); copyNumber++) {
     fileName = escapeReservedName(`${baseName} (${copyNumber}).${parts.format}`);
   }
   return fileName;

@@ -15,7 +15,7 @@ export const EXPORT_MIME_TYPES: Record<ExportFormat, string> = {
 
 /** What the user chooses on the Export screen. */
 export interface ExportOptions {
-  /** Stands in for the track's own effect. Null is "None". */
+  /** Replaces the track's own effect. Null is "None". */
   effectId: string | null;
   format: ExportFormat;
   /** Ignored for a lossless format. */

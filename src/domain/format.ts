@@ -3,6 +3,9 @@ import durationPlugin from 'dayjs/plugin/duration';
 
 dayjs.extend(durationPlugin);
 
+// Hermes builds a native formatter for every `toLocaleString` call.
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 /** Formats as "3:07", or as "1:03:07" from one hour. Fractions of a second are dropped. */
 export function formatDuration(durationMs: number): string {
   const duration = dayjs.duration(Math.floor(durationMs));
@@ -12,7 +15,7 @@ export function formatDuration(durationMs: number): string {
 
 /** Formats as "1 track" or "1,200 tracks". */
 export function formatCount(count: number, singularNoun: string): string {
-  return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
+  return `${COUNT_FORMAT.format(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatPercent(fraction: number): string {

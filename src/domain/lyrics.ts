@@ -21,12 +21,8 @@ export function createLyrics(storedLyrics: StoredLyrics): Lyrics {
   return { ...storedLyrics, ...parseLyrics(storedLyrics.text) };
 }
 
-export function isLyricsTooLarge(text: string): boolean {
-  return utf8fromStringLoose(text).length > MAX_LYRICS_BYTES;
-}
-
 export function assertLyricsSize(text: string): void {
-  if (isLyricsTooLarge(text)) {
+  if (utf8fromStringLoose(text).length > MAX_LYRICS_BYTES) {
     throw new AppError('LYRICS_TOO_LARGE', `The text exceeds ${MAX_LYRICS_BYTES} bytes as UTF-8`);
   }
 }

@@ -53,7 +53,7 @@ describe('formatLyrics', () => {
     fc.assert(property, RUN_OPTIONS);
   });
 
-  it('keeps the text of untimed lines wherever they stand', () => {
+  it('keeps the text of untimed lines at any index', () => {
     const property = fc.property(timedLines, fc.nat(), (lines, index) => {
       const untimedLine = { timeMs: 0, text: 'untimed', isUntimed: true };
       const text = formatLyrics(lines.toSpliced(index % (lines.length + 1), 0, untimedLine));

@@ -112,7 +112,7 @@ describe('getPlainLines', () => {
     ]);
   });
 
-  it('leaves out LRC headers', () => {
+  it('omits LRC headers', () => {
     expect(getPlainLines('[ar:Name]\nLa la')).toEqual(['La la']);
   });
 });

@@ -27,7 +27,7 @@ describe('applyTaps', () => {
     expect(applyTaps('A\nB\n\nC', createTaps(1000))).toBe('[00:01.00]A\nB\n\nC');
   });
 
-  it('inserts a gap without using up a line', () => {
+  it('inserts a gap without consuming a line', () => {
     const taps = [...createTaps(1000), { timeMs: 2000, isGap: true }, ...createTaps(3000)];
     expect(applyTaps('A\nB', taps)).toBe('[00:01.00]A\n[00:02.00]\n[00:03.00]B');
   });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { TRACK_SORT_ORDERS } from './trackSearch';
 
-export const THEME_MODES = ['system', 'light', 'dark'] as const;
+const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const CROSSFADE_RANGE_MS = { min: 0, max: 300, default: 80 } as const;
 
 export const settingsSchema = z.object({

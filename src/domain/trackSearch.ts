@@ -25,7 +25,7 @@ const PADDED_NUMBER_LENGTH = 10;
 const ABSENT_TAG_KEY = '\u{10ffff}';
 
 /** Removes differences of case and accents. */
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(COMBINING_ACCENTS, '')

@@ -26,7 +26,7 @@ export function useFocusedFieldScroll<Field extends string>() {
     }
     const { offset, height } = viewport.current;
     const minOffset = layout.y + layout.height + FIELD_MARGIN - height;
-    // The end of a field that does not fit wins, because typing continues there.
+    // The end of a field that does not fit takes priority, because typing continues there.
     const y = Math.max(minOffset, Math.min(offset, layout.y - FIELD_MARGIN), 0);
     if (y !== offset) {
       scrollViewRef.current?.scrollTo({ y });

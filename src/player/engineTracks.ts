@@ -29,8 +29,15 @@ export function createEngineTracks(engine: AudioEngine) {
     return track;
   }
 
+  function unloadTracks() {
+    current = null;
+    next = null;
+    engine.unloadTrack();
+  }
+
   return {
     getCurrent: () => current,
+    unloadTracks,
 
     isNext(trackId: string, settings: TrackSettings): boolean {
       return next?.trackId === trackId && isEqual(next.settings, settings);
@@ -49,7 +56,7 @@ export function createEngineTracks(engine: AudioEngine) {
         await engine.loadTrack({ playbackId: track.playbackId, source, ...settings }, positionMs);
       } catch (error) {
         if (current === track) {
-          this.unloadTracks();
+          unloadTracks();
         }
         throw error;
       }
@@ -71,12 +78,6 @@ export function createEngineTracks(engine: AudioEngine) {
         next = null;
         await engine.setNextTrack(null);
       }
-    },
-
-    unloadTracks() {
-      current = null;
-      next = null;
-      engine.unloadTrack();
     },
 
     /** Records that the engine has continued with `playbackId`. */

@@ -105,23 +105,17 @@ describe('the session state', () => {
 });
 
 describe('session commands', () => {
-  it.each(['pause', 'outputDisconnected', CALL_BEGAN])(
-    '%j silences everything',
-    async (command) => {
-      const app = await startSession(BOTH);
-      await app.sendCommands(command);
-      expect(app.getAudible()).toEqual(SILENT);
-    },
-  );
+  it.each(['pause', 'outputDisconnected', CALL_BEGAN])('%j pauses everything', async (command) => {
+    const app = await startSession(BOTH);
+    await app.sendCommands(command);
+    expect(app.getAudible()).toEqual(SILENT);
+  });
 
-  it.each([BOTH, TRACK_ONLY, AMBIENT_ONLY])(
-    'play resumes what was silenced: %j',
-    async (audible) => {
-      const app = await startSession(audible);
-      await app.sendCommands('pause', 'play');
-      expect(app.getAudible()).toEqual(audible);
-    },
-  );
+  it.each([BOTH, TRACK_ONLY, AMBIENT_ONLY])('play resumes what was paused: %j', async (audible) => {
+    const app = await startSession(audible);
+    await app.sendCommands('pause', 'play');
+    expect(app.getAudible()).toEqual(audible);
+  });
 
   it('next changes the track', async () => {
     const app = await startSession(TRACK_ONLY);

@@ -39,7 +39,7 @@ export function connectMediaSession(options: ControllerOptions): () => void {
   const { mediaSession, audioEngine, player, ambient, getTrackItem, reportError } = options;
   /** What was audible last, and so what Play resumes. */
   let lastAudible = { track: false, ambient: false };
-  let isSilencing = false;
+  let isPausingAll = false;
   let shouldResumeAfterInterruption = false;
   let published: { state: MediaSessionState | null; timeMs: number } = { state: null, timeMs: 0 };
 
@@ -82,7 +82,7 @@ export function connectMediaSession(options: ControllerOptions): () => void {
   }
 
   function updateSession() {
-    if (isSilencing) {
+    if (isPausingAll) {
       return;
     }
     if (isAudible()) {
@@ -96,12 +96,12 @@ export function connectMediaSession(options: ControllerOptions): () => void {
     }
   }
 
-  function silenceAll() {
+  function pauseAll() {
     // Both stop as one step, so that `lastAudible` does not record the moment between them.
-    isSilencing = true;
+    isPausingAll = true;
     player.pausePlayback();
     ambient.pauseMix();
-    isSilencing = false;
+    isPausingAll = false;
     shouldResumeAfterInterruption = false;
     updateSession();
   }
@@ -117,7 +117,7 @@ export function connectMediaSession(options: ControllerOptions): () => void {
         return resumeLastAudible();
       case 'pause':
       case 'outputDisconnected':
-        return silenceAll();
+        return pauseAll();
       case 'next':
         return lastAudible.track ? player.skipToNext() : undefined;
       case 'previous':
@@ -126,7 +126,7 @@ export function connectMediaSession(options: ControllerOptions): () => void {
         return player.seekTo(command.positionMs);
       case 'interruptionBegan': {
         const wasInterrupted = isAudible() || shouldResumeAfterInterruption;
-        silenceAll();
+        pauseAll();
         shouldResumeAfterInterruption = wasInterrupted && !command.isPermanent;
         return undefined;
       }
@@ -136,7 +136,7 @@ export function connectMediaSession(options: ControllerOptions): () => void {
   }
 
   mediaSession.onCommand((command) => handleCommand(command).catch(reportError));
-  audioEngine.onSleepTimerExpired(silenceAll);
+  audioEngine.onSleepTimerExpired(pauseAll);
   player.playback.subscribe(updateSession);
   player.position.subscribe(updateSession);
   return updateSession;

@@ -102,7 +102,7 @@ describe('the end of a track', () => {
     expect(app.services.audioEngine.getCalls('loadTrack')).toHaveLength(1);
   });
 
-  it('passes over a track that left the queue during the transition', async () => {
+  it('advances past a track that left the queue during the transition', async () => {
     const app = await startPlaying(['A', 'B', 'C']);
     const releaseNextLoad = app.services.audioEngine.holdNextCall('setNextTrack');
     await app.stores.playerActions.removeFromQueue(app.tracks[1].id);
@@ -119,7 +119,7 @@ describe('the end of a track', () => {
     expect([isPlaying(app), getPositionMs(app)]).toEqual([false, 0]);
   });
 
-  it('passes over a missing track', async () => {
+  it('advances past a missing track', async () => {
     const app = await startPlaying(['A', 'B', 'C', 'D']);
     app.services.mediaFiles.makeMissing(app.tracks[2].uri);
     await endTrack(app);
@@ -127,7 +127,7 @@ describe('the end of a track', () => {
     expect(getCurrentTitle(app)).toBe('D');
   });
 
-  it('passes over a wholly skipped track', async () => {
+  it('advances past a wholly skipped track', async () => {
     const app = await startPlaying(['A', 'B', 'C']);
     skipWholeTracks(app, [app.tracks[1]]);
     await endTrack(app);

@@ -9,27 +9,15 @@ import {
   getPrecedingIds,
   type Queue,
 } from '@/domain/queue';
-import type {
-  AudioEngine,
-  EndedEvent,
-  FileSource,
-  TrackSettings,
-} from '@/services/audioEngine/audioEngine';
+import type { AudioEngine, EndedEvent, TrackSettings } from '@/services/audioEngine/audioEngine';
 import { createEmitter } from '@/services/subscription';
 
 import { createEngineTracks } from './engineTracks';
+import { createPreloader } from './preloader';
+import type { TrackCatalog } from './trackCatalog';
 
 /** Past this position, Previous restarts the track. */
 const RESTART_THRESHOLD_MS = 3000;
-
-/** What the player needs to know about the library. */
-export interface TrackCatalog {
-  openTrackFile(trackId: string): Promise<FileSource>;
-  getTrackSettings(trackId: string): TrackSettings;
-  /** False for a track that is known to be missing, and for a wholly skipped one. */
-  isTrackPlayable(trackId: string): boolean;
-  getCrossfadeMs(): number;
-}
 
 export interface PlaybackState {
   queue: Queue;
@@ -54,9 +42,9 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
   const previews = new Map<string, { settings: Partial<TrackSettings>; trackId?: string }>();
   // Loads run one at a time, so that each sees the queue that the previous one left.
   const runExclusive = pLimit(1);
-  let isNextLoadQueued = false;
 
   const getQueue = () => playback.getState().queue;
+  const requestPreload = createPreloader({ engineTracks, catalog, getQueue, runExclusive });
 
   function getAudibleSettings(trackId: string): TrackSettings {
     const previewSettings = [...previews.values()]
@@ -74,39 +62,10 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
     playback.setState({ settings });
   }
 
-  async function loadNextTrack() {
-    isNextLoadQueued = false;
-    if (!engineTracks.getCurrent()) {
-      return;
-    }
-    for (const trackId of getAutomaticFollowingIds(getQueue())) {
-      if (!catalog.isTrackPlayable(trackId)) {
-        continue;
-      }
-      const settings = catalog.getTrackSettings(trackId);
-      try {
-        if (!engineTracks.isNext(trackId, settings)) {
-          await engineTracks.loadNext(trackId, await catalog.openTrackFile(trackId), settings);
-        }
-        return;
-      } catch {
-        // An unreadable track is passed over; tapping it reports the cause. Marking one as missing
-        // queues this function again, so that a run of them does not hold up the user's commands.
-        if (isNextLoadQueued) {
-          return;
-        }
-      }
-    }
-    await engineTracks.clearNext();
-  }
-
-  /** Brings the engine up to date after a change of the queue or of anything in the catalog. */
+  /** Updates the engine after a change of the queue or of anything in the catalog. */
   function synchronizeEngine() {
     applyCurrentSettings();
-    if (!isNextLoadQueued) {
-      isNextLoadQueued = true;
-      runExclusive(loadNextTrack).catch(errors.emit);
-    }
+    requestPreload().catch(errors.emit);
   }
 
   /** A file that cannot be opened leaves the playing track and the queue as they are. */
@@ -196,7 +155,7 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
   }
 
   /** Replaces the queue with one that lacks the current track. */
-  async function leaveCurrentTrack(queue: Queue) {
+  async function removeCurrentTrack(queue: Queue) {
     const remainingIds = new Set(queue.trackIds);
     const followingIds = getFollowingIds(getQueue()).filter((id) => remainingIds.has(id));
     let isLoaded = await loadFirstPlayable(followingIds);
@@ -291,7 +250,7 @@ export function createPlayer(engine: AudioEngine, catalog: TrackCatalog) {
       runExclusive(async () => {
         const queue = update(getQueue());
         if (queue.currentId === null && getQueue().currentId !== null) {
-          await leaveCurrentTrack(queue);
+          await removeCurrentTrack(queue);
         } else {
           playback.setState({ queue });
         }

@@ -9,7 +9,7 @@ export interface ObservableAmbientPlayback extends AmbientPlayback {
   subscribe(listener: () => void): void;
 }
 
-/** Keeps the media notification in step with the player, the library and the ambient mix. */
+/** Keeps the media notification synchronized with the player, the library and the ambient mix. */
 export function connectSession(core: CoreStores, ambient: ObservableAmbientPlayback) {
   const { services, library, effects, player, toasts } = core;
   const { fileSystem, mediaSession, audioEngine } = services;

@@ -71,7 +71,7 @@ export function validatePlan(plan: ExportPlan): string | null {
 export function createExportJob(plan: ExportPlan, otherJobs: ExportJob[]): ExportJob {
   const { track, options, settings, effectName, durationMs, sizeBytes } = plan;
   const label = effectName ?? (settings.segments.length > 0 ? 'Edit' : null);
-  const takenNames = otherJobs
+  const existingNames = otherJobs
     .filter((job) => isJobActive(job) || isJobDone(job))
     .map((job) => job.fileName);
   return {
@@ -83,7 +83,7 @@ export function createExportJob(plan: ExportPlan, otherJobs: ExportJob[]): Expor
     progress: 0,
     fileName: createExportFileName(
       { title: track.title, label, format: options.format },
-      takenNames,
+      existingNames,
     ),
     outputUri: null,
     error: null,

@@ -275,7 +275,7 @@ describe('cancelJob', () => {
     await flushPromises();
   }
 
-  it('stops a render, and stores how far it came', async () => {
+  it('stops a render, and stores its progress', async () => {
     const app = await startRendering();
     app.engine.emitExportProgress({ jobId: app.job.id, progress: 0.4 });
 
@@ -310,7 +310,7 @@ describe('cancelJob', () => {
     expect(app.disk.getOpenDescriptorCount()).toBe(0);
   });
 
-  it('deletes a file that the engine completed all the same', async () => {
+  it('deletes a file that the engine completed despite the cancellation', async () => {
     const app = await startRendering();
     app.engine.cancelExport = () => {};
 
@@ -321,7 +321,7 @@ describe('cancelJob', () => {
     expect(listExportPaths(app)).toEqual([]);
   });
 
-  it('leaves a finished job alone', async () => {
+  it('does not change a finished job', async () => {
     const app = await startWithFile();
 
     await cancelJob(app, app.job);

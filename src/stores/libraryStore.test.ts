@@ -78,7 +78,7 @@ describe('checkTrackFile', () => {
     expect(app.stores.library.getState().tracks[0].isMissing).toBe(true);
   });
 
-  it('clears the mark when access to the file is back', async () => {
+  it('clears the mark when access to the file is restored', async () => {
     const app = await startStores();
     const [track] = await addTracks(app, ['A']);
     jest.spyOn(app.services.mediaFiles, 'hasFile').mockResolvedValueOnce(false);

@@ -69,7 +69,7 @@ describe('saveLyrics', () => {
 });
 
 describe('deleteLyrics', () => {
-  it('deletes them for good', async () => {
+  it('persists the deletion', async () => {
     const app = await startWithLyrics();
     await app.deleteLyrics(app.trackId);
     expect((await loadAfterRestart(app)).lyrics).toBeNull();
@@ -77,7 +77,7 @@ describe('deleteLyrics', () => {
 });
 
 describe('updateOffset', () => {
-  it('adds up changes that overlap in time', async () => {
+  it('accumulates concurrent changes', async () => {
     const app = await startWithLyrics();
     const addStep = () => app.updateOffset(app.trackId, (offsetMs) => offsetMs + 250);
     await Promise.all([addStep(), addStep()]);

@@ -27,7 +27,7 @@ export function createPlayerActions(player: Player, { library, effects }: Catalo
     return setQueueShuffle(queue, isShuffled);
   }
 
-  /** The change is heard at once, and reverts when it cannot be saved. */
+  /** The change is applied immediately, and reverts when it cannot be saved. */
   async function saveCurrentTrack(changes: Partial<Track>, settings: Partial<TrackSettings>) {
     const { currentId } = getQueue();
     if (currentId === null) {

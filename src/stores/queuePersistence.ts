@@ -58,7 +58,7 @@ export function persistQueue({ database, player, toasts }: CoreStores) {
   });
 }
 
-/** Brings back the saved queue and position, paused, unless the user has already chosen a track. */
+/** Restores the saved queue and position, paused, unless the user has already chosen a track. */
 export async function restoreQueue({ database, library, player }: CoreStores) {
   const [order, position] = await Promise.all([
     selectPreference(database, ORDER_ID, orderSchema),

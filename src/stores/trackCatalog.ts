@@ -1,6 +1,6 @@
 import { getEffectParameters } from '@/domain/effect';
 import { getPlayLengthMs } from '@/domain/playLength';
-import type { TrackCatalog } from '@/player/player';
+import type { TrackCatalog } from '@/player/trackCatalog';
 import type { TrackSettings } from '@/services/audioEngine/audioEngine';
 
 import { findEffect, resolveSegments, type EffectStore } from './effectStore';

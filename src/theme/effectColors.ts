@@ -46,7 +46,7 @@ export function getActionColor({ effectId, isSkip }: SegmentAction, theme: Theme
   return HUES[TEMPLATE_HUES[effectId] ?? deriveHue(effectId)][theme.isDark ? 'dark' : 'light'];
 }
 
-/** Returns the translucent ground that goes under content of the six-digit hex `color`. */
+/** Returns the translucent background that goes under content of the six-digit hex `color`. */
 export function getWashColor(color: string): string {
   return `${color}21`;
 }

@@ -17,8 +17,6 @@ import { createFakeEngineFiles } from './fakeEngineFiles';
 type EngineMethods = Omit<AudioEngine, `on${string}`>;
 type MethodName = keyof EngineMethods;
 
-export type FakeAudioEngine = ReturnType<typeof createFakeAudioEngine>;
-
 function ignoreCall(): void {}
 
 /** Records every call, keeps the transport state, and emits only the events that a test scripts. */

@@ -3,8 +3,6 @@ import type { MediaFiles, PickedDirectoryFile, PickedFile } from '@/services/med
 import { encodeFakeAudio, type FakeAudio } from './fakeAudioFile';
 import type { FakeDisk } from './fakeDisk';
 
-export type FakeMediaFiles = ReturnType<typeof createFakeMediaFiles>;
-
 /** The user's files. Each is stored on `disk` under its URI. */
 export function createFakeMediaFiles(disk: FakeDisk) {
   const controls = {

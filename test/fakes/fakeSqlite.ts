@@ -3,8 +3,6 @@ import type { SqlStatement } from '@/services/sqlite/sqlite';
 
 import { createSqlJsSqlite } from './sqlJsSqlite';
 
-export type FakeSqlite = ReturnType<typeof createFakeSqlite>;
-
 /** A real SQLite in memory that can be made to fail. Its data survives another `open`. */
 export function createFakeSqlite() {
   const sqlite = createSqlJsSqlite();

@@ -15,7 +15,7 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-/** An icon on a small ground, as rows, menus and empty states show it. */
+/** An icon on a small background, as rows, menus and empty states show it. */
 export function IconTile({
   icon,
   size = 32,

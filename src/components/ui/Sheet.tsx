@@ -15,11 +15,11 @@ const MAX_HEIGHT_FRACTION = 0.78;
 
 interface SheetContentProps {
   title?: string;
-  /** Shown beside the title, or in its place. It is part of the area that drags the sheet. */
+  /** Shown beside the title, or instead of it. It is part of the area that drags the sheet. */
   header?: ReactNode;
   /** Takes the maximum height, which a virtualized list needs. */
   isTall?: boolean;
-  /** Spans the full width. Content that may overflow brings its own ScrollView. */
+  /** Spans the full width. Content that may overflow needs its own ScrollView. */
   children: ReactNode;
 }
 

@@ -4,7 +4,7 @@ import type { FileSystem } from '@/services/fileSystem/fileSystem';
 
 const EXPORT_DIRECTORY_NAME = 'exports';
 
-/** Named after the job, so that no title can make a path invalid or two paths equal. */
+/** Derived from the job id, so that no title can make a path invalid or two paths equal. */
 function getStoredName({ id, format }: ExportJob): string {
   return `${id}.${format}`;
 }

@@ -10,7 +10,7 @@ import type { PickedFile } from '@/services/mediaFiles/mediaFiles';
 
 import {
   readCandidate,
-  tryFile,
+  tryProcessFile,
   type CandidateReader,
   type ImportCandidate,
   type ImportFailure,
@@ -149,7 +149,8 @@ export async function importTracks(
     const importedTracks: ImportedTrack[] = [];
     for (const { file, pendingMetadata } of batch) {
       const metadata = await pendingMetadata;
-      const imported = metadata && (await tryFile(reader, file, () => resolveFile(file, metadata)));
+      const imported =
+        metadata && (await tryProcessFile(reader, file, () => resolveFile(file, metadata)));
       if (imported) {
         importedTracks.push(imported);
       }

@@ -26,7 +26,7 @@ export interface CandidateReader {
 }
 
 /** Resolves to null, having reported the failure, when `processFile` rejects. */
-export async function tryFile<Result>(
+export async function tryProcessFile<Result>(
   reader: CandidateReader,
   file: PickedFile | undefined,
   processFile: (uri: string) => Promise<Result>,
@@ -51,7 +51,7 @@ export async function readCandidate(
   const { openFile } = reader.trackFiles;
   const coverDirectory = getCoverDirectory(fileSystem);
 
-  const metadata = await tryFile(reader, file, async (uri) =>
+  const metadata = await tryProcessFile(reader, file, async (uri) =>
     audioEngine.readTags(await openFile(uri), coverDirectory),
   );
   if (!metadata) {
@@ -59,10 +59,10 @@ export async function readCandidate(
   }
   const lyrics =
     metadata.lyrics ??
-    (await tryFile(reader, lyricsFile, (uri) => readLyricsFile(mediaFiles, uri)));
+    (await tryProcessFile(reader, lyricsFile, (uri) => readLyricsFile(mediaFiles, uri)));
   const coverFileName =
     metadata.coverFileName ??
-    (await tryFile(reader, coverFile, async (uri) =>
+    (await tryProcessFile(reader, coverFile, async (uri) =>
       audioEngine.storeCover(await openFile(uri), coverDirectory),
     ));
   return { ...metadata, lyrics: lyrics?.trim() ? lyrics : null, coverFileName };

@@ -87,7 +87,7 @@ export async function saveTags(context: SaveContext, track: Track, changes: TagC
       await settleSave(context, save);
       await fileSystem.deleteFile(getSaveFiles(fileSystem, save.id).editedPath);
     } else if (save.sourceUri === track.uri) {
-      // The track never got to point at this copy, and recovery must not prefer it to a later save.
+      // The track never referenced this copy, and recovery must not prefer it to a later save.
       await context.trackFiles.releaseFile(save.targetUri);
       await context.journal.deleteSave(save.id);
     }

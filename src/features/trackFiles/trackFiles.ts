@@ -25,7 +25,7 @@ export interface TrackFiles {
   /** Copies a file into the app's storage and resolves to the copy's `app:` URI. */
   storeCopy(sourceUri: string, fileFormat: string): Promise<string>;
   /**
-   * Gives up access to a user's file, or deletes the app's own copy. Does nothing for a redirected
+   * Releases access to a user's file, or deletes the app's own copy. Does nothing for a redirected
    * file, because restoring it needs that access. See `MediaFiles.releaseFile` for `remainingUris`.
    */
   releaseFile(uri: string, remainingUris?: string[]): Promise<void>;

@@ -24,7 +24,7 @@ function requestTask(method, name, trackId = 'track') {
 }
 
 describe('runRead', () => {
-  it('runs beside other reads', () => {
+  it('runs concurrently with other reads', () => {
     requestTask('runRead', 'export');
     requestTask('runRead', 'waveform');
     expect(startedNames).toEqual(['export', 'waveform']);

@@ -64,13 +64,13 @@ describe('AmbientMixerScreen', () => {
     expect(getTile('Thunder, downloading')).toHaveTextContent(/42%/);
   });
 
-  it('says "No connection" for a download while offline', async () => {
+  it('shows "No connection" for a download while offline', async () => {
     await runAndFlush(() => app.services.connectivity.setOnline(false));
     await pressTile(/^Thunder/);
     expect(screen.getByText('No connection')).toBeOnTheScreen();
   });
 
-  it('says so when the endpoint is not configured', async () => {
+  it('shows a message when the endpoint is not configured', async () => {
     app.services.ambientFetcher.download = () =>
       Promise.reject(new AppError('ENDPOINT_NOT_CONFIGURED', 'ENDPOINT_URL is null'));
     await pressTile(/^Thunder/);
@@ -151,7 +151,7 @@ describe('SleepTimerSheet', () => {
     expect(screen.getByRole('radio', { name: /^End of track/ })).toBeDisabled();
   });
 
-  it('turns a running timer off', async () => {
+  it('cancels a running timer', async () => {
     await runAndFlush(() =>
       app.stores.sleepTimer.getState().startTimer({ mode: 'duration', durationMs: 900_000 }),
     );

@@ -68,7 +68,7 @@ describe('ExportScreen', () => {
     expect(screen.queryByText('192 kbps')).toBeNull();
   });
 
-  it('leads to the mixer for an empty mix, and includes what is chosen there', async () => {
+  it('navigates to the mixer for an empty mix, and includes what is chosen there', async () => {
     const { stores } = await renderExport();
     await pressControl(/^Include ambient sounds/);
     await screen.findByRole('heading', { name: 'Ambient Mixer' });
@@ -220,7 +220,7 @@ describe('ExportScreen', () => {
     expect(getExportButton()).toBeEnabled();
   });
 
-  it('says so when the track has been removed', async () => {
+  it('shows a message when the track has been removed', async () => {
     const { stores, track } = await renderExport();
     await runAndFlush(() => stores.library.getState().deleteTrack(track.id));
     expect(screen.getByText('Track not in your library')).toBeOnTheScreen();

@@ -30,7 +30,7 @@ function Figure({ label, value }: { label: string; value: string }) {
   );
 }
 
-/** Shows what the export will give, or what stands against it, above the button that starts it. */
+/** Shows what the export will give, or why it is invalid, above the button that starts it. */
 export function StartPanel({ plan, errorCode, isStarting, onStart }: StartPanelProps) {
   const validationMessage = validatePlan(plan);
   const message = validationMessage ?? (errorCode && getExportErrorMessage(errorCode));

@@ -34,7 +34,7 @@ export function LyricsLoadStatus({ hasFailed, retryLoad }: TrackLyricsState) {
 interface LyricsLoaderProps {
   trackId: string;
   title: string;
-  /** Brings its own header. */
+  /** Renders its own header. */
   content: ComponentType<LoadedLyricsProps>;
 }
 

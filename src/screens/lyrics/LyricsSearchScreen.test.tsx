@@ -58,7 +58,7 @@ describe('LyricsSearchScreen', () => {
     expect(screen.getByText(/1 MB limit/)).toBeOnTheScreen();
   });
 
-  it('leads to the editor when nothing is found', async () => {
+  it('navigates to the editor when nothing is found', async () => {
     await renderSearch(({ lyricsSource }) => {
       lyricsSource.results = createResults(' ');
     });

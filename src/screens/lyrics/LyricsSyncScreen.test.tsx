@@ -18,7 +18,7 @@ async function renderSync() {
 }
 
 describe('LyricsSyncScreen', () => {
-  it('starts the track over', async () => {
+  it('restarts the track', async () => {
     const { getPositionMs } = await renderSync();
     expect(getPositionMs()).toBe(0);
   });

@@ -11,7 +11,7 @@ import { useIsMixPlaying, useLayerCount } from '@/hooks/useAmbientMix';
 import { createThemedStyles } from '@/theme/theme';
 import { RADII } from '@/theme/tokens';
 
-/** Below this window width, divided by the font scale, the labels need the icons' room. */
+/** Below this window width, divided by the font scale, the labels need the icons' width. */
 const MIN_WIDTH_FOR_ICONS = 350;
 
 function LayerCountBadge({ layerCount }: { layerCount: number }) {

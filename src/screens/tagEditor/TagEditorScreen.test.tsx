@@ -147,7 +147,7 @@ describe('TagEditorScreen', () => {
     expect(screen.getByLabelText('Artist')).toHaveDisplayValue('Harbor Lights');
   });
 
-  it('saves after a running export, and says that it waits', async () => {
+  it('saves after a running export, and shows a notice meanwhile', async () => {
     await openEditor();
     const [track] = stores.library.getState().tracks;
     const finishExport = services.audioEngine.holdNextCall('export');
@@ -160,7 +160,7 @@ describe('TagEditorScreen', () => {
     expect(readFile().artist).toBe('Harbor Lights');
   });
 
-  it('says that a format cannot hold tags', async () => {
+  it('reports that a format cannot hold tags', async () => {
     await openEditor();
     services.audioEngine.failNextCall('writeTags', 'TAGS_UNSUPPORTED');
     await saveArtist();
@@ -226,7 +226,7 @@ describe('CoverSearchSheet', () => {
     expect(await screen.findByRole('button', { name: 'Cover 1 of 3' })).toBeOnTheScreen();
   });
 
-  it('says when the build has no endpoint', async () => {
+  it('reports when the build has no endpoint', async () => {
     await openEditor();
     services.network.mode = 'notConfigured';
     await pressControl('Find online');

@@ -34,7 +34,7 @@ async function deleteFile(path: string): Promise<void> {
 
 export function createPhoneFileSystem(): FileSystem {
   const extractedFileNames = new Set<string>();
-  const runExclusively = pLimit(1);
+  const runExclusive = pLimit(1);
 
   /** An Android asset has no path. It is extracted once per launch, as an update may change it. */
   async function extractSound(fileName: string): Promise<string> {
@@ -62,7 +62,7 @@ export function createPhoneFileSystem(): FileSystem {
     deleteFile: (path) => deleteFile(path).catch(throwFileError),
     async getBundledSoundPath(fileName) {
       return Platform.OS === 'android'
-        ? runExclusively(extractSound, fileName).catch(throwFileError)
+        ? runExclusive(extractSound, fileName).catch(throwFileError)
         : `${RNFS.MainBundlePath}/${SOUND_DIRECTORY_NAME}/${fileName}`;
     },
   };

@@ -24,8 +24,8 @@ export interface MediaFiles {
    */
   retainFile(uri: string): Promise<string | null>;
   /**
-   * Gives up the access that `retainFile` obtained. Never deletes the file. Access that covers a
-   * whole directory is given up only when `remainingUris` is passed and has no file below it.
+   * Releases the access that `retainFile` obtained. Never deletes the file. Access that covers a
+   * whole directory is released only when `remainingUris` is passed and has no file below it.
    */
   releaseFile(uri: string, remainingUris?: string[]): Promise<void>;
   /**

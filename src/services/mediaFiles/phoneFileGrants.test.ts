@@ -72,7 +72,7 @@ describe('retainFile', () => {
     await expect(createPhoneFileGrants().retainFile(FILE_URI)).resolves.toBeNull();
   });
 
-  it('has room for a directory after single files have reached their limit', async () => {
+  it('reserves a grant for a directory after single files have reached their limit', async () => {
     installAndroid();
     const grants = createPhoneFileGrants();
     await retainFiles(grants, 600);

@@ -20,7 +20,7 @@ function getTreeUri(uri: string): string | undefined {
 
 export function createPhoneFileGrants(): Pick<MediaFiles, 'retainFile' | 'releaseFile'> {
   // Concurrent calls would each see the same free slot.
-  const runExclusively = pLimit(1);
+  const runExclusive = pLimit(1);
   let cachedGrantUris: Set<string> | null = null;
   // Includes the files of a running import, which the library does not list yet.
   const retainedTreeFileUris = new Set<string>();
@@ -80,8 +80,8 @@ export function createPhoneFileGrants(): Pick<MediaFiles, 'retainFile' | 'releas
   }
 
   return {
-    retainFile: (uri) => runExclusively(retainFile, uri).catch(throwFileError),
+    retainFile: (uri) => runExclusive(retainFile, uri).catch(throwFileError),
     releaseFile: (uri, remainingUris) =>
-      runExclusively(releaseFile, uri, remainingUris).catch(throwFileError),
+      runExclusive(releaseFile, uri, remainingUris).catch(throwFileError),
   };
 }

@@ -107,7 +107,7 @@ describe('pickDirectory', () => {
     expect(file.versionKey).toBeUndefined();
   });
 
-  it('leaves out hidden files and directories', async () => {
+  it('omits hidden files and directories', async () => {
     setPickedTree({ '/': ['._a.mp3', '.Trash/'], '/.Trash/': ['b.mp3'] });
 
     await expect(mediaFiles.pickDirectory()).resolves.toEqual([]);

@@ -24,7 +24,7 @@ function forwardRemoteControls(emit: (command: MediaCommand) => void): void {
 export function createPhoneMediaSession(fileSystem: FileSystem): MediaSession {
   const commands = createEmitter<MediaCommand>();
   const player = createPlaceholderPlayer(fileSystem);
-  const runExclusively = pLimit(1);
+  const runExclusive = pLimit(1);
   let isPlayRequested = false;
   let isInterrupted = false;
   let noticeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -75,17 +75,17 @@ export function createPhoneMediaSession(fileSystem: FileSystem): MediaSession {
   TrackPlayer.addEventListener(Event.RemoteDuck, handleDuck);
   TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, ({ playWhenReady }) => {
     if (!playWhenReady) {
-      void runExclusively(checkForSystemPause);
+      void runExclusive(checkForSystemPause);
     }
   });
   // On iOS the setup deactivates the audio session, so it must precede the engine's first sound.
   // A failure is reported by the first setState that needs the player.
-  runExclusively(player.setUpPlayer).catch(() => {});
+  runExclusive(player.setUpPlayer).catch(() => {});
 
   return {
     onCommand: commands.subscribe,
     setState: (state) =>
-      runExclusively(async () => {
+      runExclusive(async () => {
         const wasPlayRequested = isPlayRequested;
         isPlayRequested = false;
         if (state?.isPlaying && !wasPlayRequested) {

@@ -8,7 +8,7 @@ interface BatchDatabase extends SQLiteDatabase {
   sqlBatch(statements: [sql: string, parameters: SqlValue[]][]): Promise<unknown>;
 }
 
-function throwAs(code: ErrorCode): (error: unknown) => never {
+function createErrorHandler(code: ErrorCode): (error: unknown) => never {
   return (error) => {
     throw convertNativeError(error, code);
   };
@@ -37,16 +37,18 @@ export function createPhoneSqlite(): Sqlite {
 
   return {
     async open() {
-      database ??= await openDatabase().catch(throwAs('DATABASE_OPEN_FAILED'));
+      database ??= await openDatabase().catch(createErrorHandler('DATABASE_OPEN_FAILED'));
     },
     async query(sql, parameters = []) {
-      const [result] = await getDatabase().executeSql(sql, parameters).catch(throwAs('IO_FAILED'));
+      const [result] = await getDatabase()
+        .executeSql(sql, parameters)
+        .catch(createErrorHandler('IO_FAILED'));
       return result.rows.raw();
     },
     async executeBatch(statements) {
       await getDatabase()
         .sqlBatch(statements.map(({ sql, parameters = [] }) => [sql, parameters]))
-        .catch(throwAs('DATABASE_WRITE_FAILED'));
+        .catch(createErrorHandler('DATABASE_WRITE_FAILED'));
     },
   };
 }

@@ -51,7 +51,7 @@ describe('getAmbientPlayback', () => {
     expect(app.services.mediaSession.state).toBeNull();
   });
 
-  it('silences the mix when headphones are unplugged', async () => {
+  it('pauses the mix when headphones are unplugged', async () => {
     await sendCommand({ type: 'outputDisconnected' });
     expect(getEngineLayerIds(app)).toEqual([]);
   });

@@ -78,7 +78,7 @@ describe('addSound', () => {
     expect(app.stores.toasts.getState().toast.message).toMatch(/damaged/);
   });
 
-  it('plays on and reports a mix that cannot be saved', async () => {
+  it('keeps playing and reports a mix that cannot be saved', async () => {
     app.services.sqlite.shouldFailWrites = true;
     await addSounds(app, ['rain']);
     expect(getEngineLayerIds(app)).toEqual(['rain']);

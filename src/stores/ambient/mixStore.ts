@@ -23,7 +23,7 @@ export interface MixState extends Mix {
   removeSound(soundId: string): void;
   /** Replaces the active layers and plays them. */
   applyLayers(layers: AmbientLayer[]): void;
-  /** Heard at once; call `commitVolumes` when the gesture ends. */
+  /** Applied immediately; call `commitVolumes` when the gesture ends. */
   setLayerVolume(soundId: string, volume: number): void;
   setMasterVolume(volume: number): void;
   commitVolumes(): void;
@@ -82,7 +82,7 @@ export async function loadMixStore(
     }
 
     /** A download that completes during a call or after the sleep timer must not start the mix. */
-    function silenceMix(status: 'paused' | 'stopped') {
+    function suspendMix(status: 'paused' | 'stopped') {
       pendingSounds.forEach((pendingSound) => (pendingSound.shouldPlay = false));
       if (get().status !== 'stopped') {
         set({ status });
@@ -126,8 +126,8 @@ export async function loadMixStore(
       commitVolumes: saveMix,
 
       playMix: () => set({ status: get().layers.length > 0 ? 'playing' : 'stopped' }),
-      pauseMix: () => silenceMix('paused'),
-      stopMix: () => silenceMix('stopped'),
+      pauseMix: () => suspendMix('paused'),
+      stopMix: () => suspendMix('stopped'),
     };
   });
 }

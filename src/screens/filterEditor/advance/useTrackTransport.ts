@@ -13,7 +13,7 @@ export function useTrackTransport({ id: trackId, durationMs }: Track) {
   const isCurrent = useStore(player.playback, ({ queue }) => queue.currentId === trackId);
   const isPlaying = useStore(player.playback, (state) => state.isPlaying) && isCurrent;
 
-  async function cueAt(positionMs: number) {
+  async function cueAtPosition(positionMs: number) {
     await playerActions.cueTrack(trackId);
     player.seekTo(positionMs);
   }
@@ -23,8 +23,9 @@ export function useTrackTransport({ id: trackId, durationMs }: Track) {
     isPlaying,
     getPositionMs: () =>
       isCurrent ? Math.min(Math.round(player.position.getState().positionMs), durationMs) : 0,
-    seekTo: (positionMs: number) => cueAt(positionMs).catch(showError),
-    playFrom: (positionMs: number) => cueAt(positionMs).then(player.startPlayback).catch(showError),
+    seekTo: (positionMs: number) => cueAtPosition(positionMs).catch(showError),
+    playFrom: (positionMs: number) =>
+      cueAtPosition(positionMs).then(player.startPlayback).catch(showError),
     togglePlayback: () =>
       playerActions.cueTrack(trackId).then(playerActions.togglePlayback).catch(showError),
   };

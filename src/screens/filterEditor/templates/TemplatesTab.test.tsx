@@ -69,7 +69,7 @@ describe('TemplatesTab', () => {
     expect(getCustomEffects(app)).toMatchObject([{ name: 'Brighter', pitchSemitones: 3 }]);
   });
 
-  it('says what uses an effect before deleting it', async () => {
+  it('shows the usage of an effect before deleting it', async () => {
     await chooseMenuAction('Bright', 'Delete');
     expect(await screen.findByText(/used by 1 segment/)).toBeOnTheScreen();
     expect(getCustomEffects(app)).toHaveLength(1);

@@ -19,7 +19,7 @@ function formatOffset(offsetMs: number): string {
   return `${(Math.abs(offsetMs) / 1000).toFixed(2)} s ${offsetMs > 0 ? 'later' : 'earlier'}`;
 }
 
-/** Takes the place of the card's header, so that the lines stay visible while they are shifted. */
+/** Replaces the card's header, so that the lines stay visible while they are shifted. */
 export function OffsetControl({ lyrics, onDone }: { lyrics: Lyrics; onDone(): void }) {
   const store = useStores().lyrics;
   const { showError } = useToasts();

@@ -20,7 +20,7 @@ import { RADII } from '@/theme/tokens';
 import type { TrackTransport } from '../useTrackTransport';
 import { useMirroredValue } from './useMirroredValue';
 import type { ViewportControls } from './useViewport';
-import { MIN_VIEWPORT_LENGTH_MS, placeViewport } from './viewport';
+import { MIN_VIEWPORT_LENGTH_MS, alignViewport } from './viewport';
 
 const ZOOM_FACTOR = 3;
 const BUTTON_SIZE = 44;
@@ -34,7 +34,7 @@ interface ToolbarProps {
   segments: Segment[];
   viewport: ViewportControls;
   transport: TrackTransport;
-  /** Returns the time that zooming closes in on. */
+  /** Returns the time that zooming centres on. */
   getFocusMs(): number | null;
 }
 
@@ -62,7 +62,7 @@ export function Toolbar({
   function centerOnTouch({ x }: { x: number }) {
     'worklet';
     const timeMs = (x / overviewWidth) * durationMs;
-    current.set(placeViewport(timeMs, 0.5, current.get().lengthMs, durationMs));
+    current.set(alignViewport(timeMs, 0.5, current.get().lengthMs, durationMs));
   }
 
   const gesture = useCompetingGestures(

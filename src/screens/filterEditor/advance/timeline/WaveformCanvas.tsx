@@ -37,7 +37,7 @@ function SpanLayer({
 }: LayerProps & { spans: Readonly<SharedValue<Span[]>> }) {
   const { colors } = useTheme();
   const regionsPath = useDerivedValue(() => createRegionsPath(spans.get(), scale.get()));
-  const groundProps = useAnimatedProps(() => ({ d: regionsPath.get() }));
+  const backgroundProps = useAnimatedProps(() => ({ d: regionsPath.get() }));
   const markProps = useAnimatedProps(() => ({
     d: isSkip ? regionsPath.get() : createBarsPath(bars.get(), spans.get()),
   }));
@@ -47,7 +47,7 @@ function SpanLayer({
   return isSkip ? (
     <>
       <AnimatedPath
-        animatedProps={groundProps}
+        animatedProps={backgroundProps}
         fill={colors.card}
         fillOpacity={0.62}
         {...outline}
@@ -56,7 +56,7 @@ function SpanLayer({
     </>
   ) : (
     <>
-      <AnimatedPath animatedProps={groundProps} fill={getWashColor(color)} {...outline} />
+      <AnimatedPath animatedProps={backgroundProps} fill={getWashColor(color)} {...outline} />
       <AnimatedPath animatedProps={markProps} stroke={color} {...BAR_STYLE} />
     </>
   );

@@ -78,23 +78,26 @@ export function getDraggedSpan(drag: SpanDrag, x: number, bounds: DragBounds): S
   const { mode, originMs, originSpan } = drag;
   const { scale, durationMs } = bounds;
   const fingerMs = convertXToTime(x, scale);
-  const placeStart = (timeMs: number, maxMs: number) =>
+  const constrainStart = (timeMs: number, maxMs: number) =>
     Math.max(0, Math.min(snapTime(timeMs, bounds), maxMs));
-  const placeEnd = (timeMs: number, startMs: number) =>
+  const constrainEnd = (timeMs: number, startMs: number) =>
     clamp(snapTime(timeMs, bounds), startMs + MIN_SEGMENT_LENGTH_MS, durationMs);
 
   if (mode === 'draw' || originSpan === null) {
-    const startMs = placeStart(Math.min(originMs, fingerMs), durationMs - MIN_SEGMENT_LENGTH_MS);
-    return { startMs, endMs: placeEnd(Math.max(originMs, fingerMs), startMs) };
+    const startMs = constrainStart(
+      Math.min(originMs, fingerMs),
+      durationMs - MIN_SEGMENT_LENGTH_MS,
+    );
+    return { startMs, endMs: constrainEnd(Math.max(originMs, fingerMs), startMs) };
   }
   const offsetMs = fingerMs - originMs;
   const { startMs, endMs } = originSpan;
   if (mode === 'startMs') {
-    return { startMs: placeStart(startMs + offsetMs, endMs - MIN_SEGMENT_LENGTH_MS), endMs };
+    return { startMs: constrainStart(startMs + offsetMs, endMs - MIN_SEGMENT_LENGTH_MS), endMs };
   }
   if (mode === 'endMs') {
-    return { startMs, endMs: placeEnd(endMs + offsetMs, startMs) };
+    return { startMs, endMs: constrainEnd(endMs + offsetMs, startMs) };
   }
-  const movedStartMs = placeStart(startMs + offsetMs, durationMs - (endMs - startMs));
+  const movedStartMs = constrainStart(startMs + offsetMs, durationMs - (endMs - startMs));
   return { startMs: movedStartMs, endMs: movedStartMs + endMs - startMs };
 }

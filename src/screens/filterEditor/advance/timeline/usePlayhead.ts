@@ -6,9 +6,9 @@ import { useStores } from '@/hooks/useStores';
 import { ENTER_DURATION_MS } from '@/theme/tokens';
 
 import type { ViewportControls } from './useViewport';
-import { isTimeVisible, placeViewport } from './viewport';
+import { isTimeVisible, alignViewport } from './viewport';
 
-/** Bridges the engine's position events, which come every 50 ms. */
+/** Interpolates between the engine's position events, which come every 50 ms. */
 const GLIDE_TIMING = { duration: 60, easing: Easing.linear };
 /** A larger change is a seek or a skip, which the playhead jumps over. */
 const MAX_GLIDE_DISTANCE_MS = 300;
@@ -50,7 +50,7 @@ export function usePlayhead({ durationMs, viewport, isCurrent, shouldFollow }: P
       const view = currentViewport.get();
       const hasLeftView = isTimeVisible(previousMs ?? timeMs, view) && !isTimeVisible(timeMs, view);
       if (shouldFollow && hasLeftView) {
-        const nextView = placeViewport(timeMs, FOLLOW_FRACTION, view.lengthMs, durationMs);
+        const nextView = alignViewport(timeMs, FOLLOW_FRACTION, view.lengthMs, durationMs);
         currentViewport.set(withTiming(nextView, { duration: ENTER_DURATION_MS }));
       }
     },

@@ -17,7 +17,7 @@ import type { ViewportControls } from './useViewport';
 import {
   convertXToTime,
   EDGE_PADDING,
-  placeViewport,
+  alignViewport,
   scrollViewport,
   type TimeScale,
 } from './viewport';
@@ -40,7 +40,7 @@ interface TimelineGestureOptions {
   onSeek(positionMs: number): void;
 }
 
-/** Everything here runs on the UI thread; React hears of a drag only when it ends. */
+/** Everything here runs on the UI thread; React is notified of a drag only when it ends. */
 export function useTimelineGestures({
   durationMs,
   viewport: { current: viewport, focusMs },
@@ -176,7 +176,7 @@ export function useTimelineGestures({
       if (event.numberOfPointers >= 2) {
         const { timeMs, lengthMs } = pinchOrigin.get();
         const fraction = (event.focalX - EDGE_PADDING) / (scale.get().width - 2 * EDGE_PADDING);
-        viewport.set(placeViewport(timeMs, fraction, lengthMs / event.scale, durationMs));
+        viewport.set(alignViewport(timeMs, fraction, lengthMs / event.scale, durationMs));
       }
     },
   });

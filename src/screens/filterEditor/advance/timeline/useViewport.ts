@@ -4,14 +4,14 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 import type { Span } from '@/domain/segment';
 import { ENTER_DURATION_MS } from '@/theme/tokens';
 
-import { fitViewport, isTimeVisible, placeViewport, type Viewport } from './viewport';
+import { fitViewport, isTimeVisible, alignViewport, type Viewport } from './viewport';
 
 export type ViewportControls = ReturnType<typeof useViewport>;
 
 /** Holds the viewport on the UI thread, and animates it for the controls around the waveform. */
 export function useViewport(durationMs: number) {
   const current = useSharedValue<Viewport>({ startMs: 0, lengthMs: durationMs });
-  /** The edge that was adjusted last, which the zoom buttons close in on. */
+  /** The edge that was adjusted last, which the zoom buttons centre on. */
   const focusMs = useSharedValue<number | null>(null);
   const viewportBeforeReveal = useRef<Viewport | null>(null);
 
@@ -41,7 +41,7 @@ export function useViewport(durationMs: number) {
       revealTime(timeMs: number) {
         focusMs.set(timeMs);
         if (!isTimeVisible(timeMs, current.get())) {
-          animateTo(placeViewport(timeMs, 0.5, current.get().lengthMs, durationMs));
+          animateTo(alignViewport(timeMs, 0.5, current.get().lengthMs, durationMs));
         }
       },
 
@@ -50,7 +50,7 @@ export function useViewport(durationMs: number) {
         const viewport = current.get();
         const isInView = timeMs !== null && isTimeVisible(timeMs, viewport);
         const centerMs = isInView ? timeMs : viewport.startMs + viewport.lengthMs / 2;
-        animateTo(placeViewport(centerMs, 0.5, viewport.lengthMs / factor, durationMs));
+        animateTo(alignViewport(centerMs, 0.5, viewport.lengthMs / factor, durationMs));
       },
     };
   }, [current, focusMs, durationMs]);

@@ -5,7 +5,7 @@ import {
   EDGE_PADDING,
   fitViewport,
   getTickStepMs,
-  placeViewport,
+  alignViewport,
 } from './viewport';
 
 const HOUR_MS = 3_600_000;
@@ -24,21 +24,21 @@ describe('createTimeScale', () => {
   });
 });
 
-describe('placeViewport', () => {
+describe('alignViewport', () => {
   it('keeps the time at its fraction', () => {
-    expect(placeViewport(10_000, 0.25, 4000, HOUR_MS)).toEqual({ startMs: 9000, lengthMs: 4000 });
+    expect(alignViewport(10_000, 0.25, 4000, HOUR_MS)).toEqual({ startMs: 9000, lengthMs: 4000 });
   });
 
   it('stops zooming in at one second', () => {
-    expect(placeViewport(10_000, 0, 1, HOUR_MS).lengthMs).toBe(1000);
+    expect(alignViewport(10_000, 0, 1, HOUR_MS).lengthMs).toBe(1000);
   });
 
   it('stops zooming out at the whole track', () => {
-    expect(placeViewport(10_000, 0.5, 9 * HOUR_MS, HOUR_MS)).toEqual(WHOLE_HOUR);
+    expect(alignViewport(10_000, 0.5, 9 * HOUR_MS, HOUR_MS)).toEqual(WHOLE_HOUR);
   });
 
   it('shows all of a track that is shorter than the minimum', () => {
-    expect(placeViewport(100, 0.5, 100, 400)).toEqual({ startMs: 0, lengthMs: 400 });
+    expect(alignViewport(100, 0.5, 100, 400)).toEqual({ startMs: 0, lengthMs: 400 });
   });
 });
 

@@ -3,7 +3,7 @@ import type { Span } from '@/domain/segment';
 
 // Worklets can only call functions that are declared above them.
 
-/** The room at both ends of the track, which keeps a handle there inside the card. */
+/** The padding at both ends of the track, which keeps a handle there inside the card. */
 export const EDGE_PADDING = 16;
 export const WAVEFORM_HEIGHT = 112;
 export const MIN_VIEWPORT_LENGTH_MS = 1000;
@@ -43,7 +43,7 @@ export function convertXToTime(x: number, scale: TimeScale): number {
 }
 
 /** Returns the viewport of about `lengthMs` that has `timeMs` at `fraction` of its width. */
-export function placeViewport(
+export function alignViewport(
   timeMs: number,
   fraction: number,
   lengthMs: number,
@@ -59,7 +59,7 @@ export function placeViewport(
 
 export function scrollViewport(viewport: Viewport, offsetMs: number, durationMs: number): Viewport {
   'worklet';
-  return placeViewport(viewport.startMs + offsetMs, 0, viewport.lengthMs, durationMs);
+  return alignViewport(viewport.startMs + offsetMs, 0, viewport.lengthMs, durationMs);
 }
 
 export function isTimeVisible(timeMs: number, { startMs, lengthMs }: Viewport): boolean {
@@ -77,7 +77,7 @@ export function fitViewport(viewport: Viewport, span: Span, durationMs: number):
   if (isUsable || endMs < startMs) {
     return viewport;
   }
-  return placeViewport((startMs + endMs) / 2, 0.5, 3 * (endMs - startMs), durationMs);
+  return alignViewport((startMs + endMs) / 2, 0.5, 3 * (endMs - startMs), durationMs);
 }
 
 export function getTickStepMs({ msPerPoint }: TimeScale): number {
