@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Modal, Text } from 'react-native';
 
@@ -29,6 +30,26 @@ describe('Overlay', () => {
 
     screen.rerender(<TwoOverlays isFirstOpen={false} isSecondOpen />);
     expect(await screen.findByText('Second')).toBeOnTheScreen();
+  });
+
+  it('is presented only when its screen is no longer covered', () => {
+    const listeners = { focus: [], blur: [] };
+    const navigation = {
+      isFocused: jest.fn(() => false),
+      addListener(name, listener) {
+        listeners[name].push(listener);
+      },
+    };
+    render(
+      <NavigationContext value={navigation}>
+        <TwoOverlays isFirstOpen />
+      </NavigationContext>,
+    );
+    expect(screen.queryByText('First')).toBeNull();
+
+    navigation.isFocused.mockReturnValue(true);
+    act(() => listeners.focus.forEach((listener) => listener()));
+    expect(screen.getByText('First')).toBeOnTheScreen();
   });
 
   it('calls onClosed only after iOS has dismissed the modal', async () => {

@@ -8,6 +8,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { useIsScreenCovered } from '@/hooks/useIsScreenCovered';
 import { DARK_THEME, IMMERSIVE_THEME, ThemeContext, useTheme } from '@/theme/theme';
 import { ENTER_DURATION_MS, EXIT_DURATION_MS } from '@/theme/tokens';
 
@@ -37,7 +38,9 @@ export function Overlay({ isOpen, onClose, onClosed, renderContent }: OverlayCon
   const visibility = useSharedValue(0);
   const [phase, setPhase] = useState<'closed' | 'open' | 'dismissing'>('closed');
   const hasSlot = useModalSlot(phase !== 'closed');
-  if (isOpen && phase === 'closed') {
+  // iOS does not present the modal of a covered screen, which would hold the slot unseen.
+  const isScreenCovered = useIsScreenCovered();
+  if (isOpen && phase === 'closed' && !isScreenCovered) {
     setPhase('open');
   }
 

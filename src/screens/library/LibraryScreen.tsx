@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
@@ -27,7 +26,6 @@ import { useImportFlow } from './useImportFlow';
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const hasTracks = useStore(useStores().library, (state) => state.tracks.length > 0);
   const { startImport, report, clearReport } = useImportFlow();
-  const isFocused = useIsFocused();
   const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
 
   return (
@@ -79,8 +77,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           { label: 'Add folder', icon: FolderPlus, onPress: () => startImport('directory') },
         ]}
       />
-      {/* A covered screen cannot present a modal on iOS. */}
-      {report && isFocused && <ImportReportSheet report={report} onClosed={clearReport} />}
+      {report && <ImportReportSheet report={report} onClosed={clearReport} />}
     </Screen>
   );
 }
