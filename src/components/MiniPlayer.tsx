@@ -30,14 +30,14 @@ import { Tappable } from './ui/Tappable';
 
 const HEIGHT = 64;
 const MARGIN = 12;
-const FADE_HEIGHT = 32;
+const FADE_HEIGHT = 20;
 
 function useIsVisible(): boolean {
   const isMixStopped = useStore(useStores().ambientMix, (state) => state.status === 'stopped');
   return useCurrentTrack() !== null || !isMixStopped;
 }
 
-/** Returns the room that a list leaves under its last row, above the safe area. */
+/** Returns the padding that a list needs under its last row, above the safe area. */
 export function useMiniPlayerSpace(): number {
   return useIsVisible() ? HEIGHT + MARGIN : 0;
 }
@@ -130,11 +130,7 @@ export function MiniPlayer() {
   const bottom = Math.max(insets.bottom, MARGIN);
   return (
     <>
-      <BottomFade
-        color="page"
-        fadeHeight={FADE_HEIGHT}
-        opaqueHeight={bottom + HEIGHT - RADII.sheet}
-      />
+      <BottomFade color="page" fadeHeight={FADE_HEIGHT} opaqueHeight={bottom + HEIGHT} />
       <View style={[styles.shadow, { bottom }]}>
         <View style={styles.card}>{track ? <TrackControls track={track} /> : <MixControls />}</View>
       </View>

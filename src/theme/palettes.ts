@@ -2,7 +2,7 @@ export const LIGHT_PALETTE = {
   page: '#f3f3ef',
   card: '#ffffff',
   inset: '#ebebe4',
-  /** The selected option of a control whose ground is `inset`. */
+  /** The selected option of a control whose background is `inset`. */
   raised: '#ffffff',
   placeholder: '#e0e0d6',
   border: '#e3e3d9',

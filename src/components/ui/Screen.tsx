@@ -10,7 +10,7 @@ import { HEADER_HEIGHT, PAGE_PADDING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-/** The page ground: below the status bar, and above the keyboard. */
+/** The page background: below the status bar, and above the keyboard. */
 export function Screen({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -44,11 +44,11 @@ export function ScreenHeader({ title, action }: { title: string; action?: ReactN
 
 interface ScreenContentProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
-  /** Room for something that floats over the bottom, such as the mini player. */
+  /** Extra padding for a view that floats over the bottom, such as the mini player. */
   bottomSpace?: number;
 }
 
-/** The scrolling body of a screen, with the page padding and room for the home indicator. */
+/** The scrolling body of a screen, with the page padding and the bottom safe area inset. */
 export function ScreenContent({ bottomSpace = 0, ...scrollProps }: ScreenContentProps) {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + bottomSpace + PAGE_PADDING;

@@ -9,8 +9,8 @@ import { RADII } from '@/theme/tokens';
 const FORMAT_DESCRIPTIONS: Record<ExportFormat, string> = {
   mp3: 'Plays anywhere',
   m4a: 'AAC, for phones',
-  wav: 'Lossless, for editing',
-  flac: 'Lossless, compact',
+  wav: 'Uncompressed',
+  flac: 'Lossless',
 };
 
 interface FormatTilesProps {

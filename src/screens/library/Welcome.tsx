@@ -9,7 +9,7 @@ import { ScreenContent } from '@/components/ui/Screen';
 
 import { WelcomeArtwork } from './WelcomeArtwork';
 
-/** Below this window height, divided by the font scale, the buttons need part of the artwork's room. */
+/** Below this window height, divided by the font scale, the artwork is scaled down. */
 const MIN_HEIGHT_FOR_FULL_ARTWORK = 620;
 
 export function Welcome({ onImport }: { onImport(kind: 'files' | 'directory'): void }) {

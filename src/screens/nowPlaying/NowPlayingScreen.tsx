@@ -28,7 +28,7 @@ import { ShortcutRow } from './ShortcutRow';
 import { TrackCard } from './TrackCard';
 import { Transport } from './Transport';
 
-/** From this window height, the controls have room for gaps between them. */
+/** From this window height, the gaps between the controls are larger. */
 const MIN_TALL_HEIGHT = 720;
 
 function Header({ track, onClose }: { track: Track; onClose(): void }) {

@@ -24,9 +24,12 @@ test('the main screens, for the README', async ({ app, page, capture }) => {
   await captureWithoutToast('ambient-mixer');
 
   await pressButton('Back');
+  await app.setSlider('Position', 0.25);
   await editor.open();
+  await app.setSlider('8D rotation', 0.25);
   await captureWithoutToast('simple');
 
+  await pressButton('Reset 8D rotation');
   await editor.openTab('Advance');
   await editor.addSegment('Underwater', '0:08', '0:36');
   await editor.addSegment('Skip', '1:04', '1:40');

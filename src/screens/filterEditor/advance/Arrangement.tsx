@@ -62,7 +62,7 @@ export function Arrangement({ track, editor, onChangeTrack }: ArrangementProps) 
     }
     const frameId = requestAnimationFrame(() => {
       if (isEditing) {
-        // On a small screen, this makes room for the time controls under the waveform.
+        // On a small screen, this scrolls the time controls into view.
         listRef.current?.scrollToOffset({ offset: timelineOffset.current, animated: true });
       } else if (returnOffset.current !== null) {
         listRef.current?.scrollToOffset({ offset: returnOffset.current, animated: false });

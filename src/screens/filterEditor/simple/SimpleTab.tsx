@@ -38,7 +38,7 @@ function SourceRow({ draft: { source, startFrom } }: { draft: EffectDraft }) {
         <AppText size={12} color="secondaryText">
           {source.isTemplate ? 'Based on' : 'Editing'}
         </AppText>
-        <AppText weight={600} numberOfLines={1}>
+        <AppText weight={600} numberOfLines={2}>
           {source.name}
         </AppText>
       </View>

@@ -12,7 +12,7 @@ export function getTargetIndex({ index, translation }: RowDrag, rowCount: number
   return clamp(index + Math.round(translation / ROW_HEIGHT), 0, rowCount - 1);
 }
 
-/** The dragged row follows the finger, and the rows that it has passed make room for it. */
+/** The dragged row follows the finger, and the rows that it has passed shift by one position. */
 export function getRowShift(index: number, drag: RowDrag | null, rowCount: number): number {
   'worklet';
   if (!drag) {
