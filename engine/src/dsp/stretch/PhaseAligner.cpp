@@ -1,6 +1,6 @@
 #include "dsp/stretch/PhaseAligner.h"
 
-#include <array>
+#include <algorithm>
 #include <cmath>
 #include <numbers>
 
@@ -101,17 +101,14 @@ void PhaseAligner::measureBins(const Complex* current, const Complex* reference,
 
 // Each bin joins its stronger neighbor. Free of branches, which noise would make unpredictable.
 int PhaseAligner::sumRegions(int binCount) noexcept {
-  static constexpr std::array kCarryWeights = {Float4{1, 1, 1, 1}, Float4{}};
+  std::fill_n(regionTerms_.begin(), binCount / 2 + 1, Float4{});
   int region = 0;
-  Float4 sum{};
   bool wasAscending = false;
   for (int bin = 1; bin < binCount; ++bin) {
     const bool isAscending = powers_[bin + 1] > powers_[bin - 1];
-    const int startsRegion = isAscending & !wasAscending;
+    region += isAscending & !wasAscending;
     wasAscending = isAscending;
-    region += startsRegion;
-    sum = sum * kCarryWeights[startsRegion] + binTerms_[bin];
-    regionTerms_[region] = sum;
+    regionTerms_[region] += binTerms_[bin];
     regionIndices_[bin] = region;
   }
   return region + 1;
