@@ -16,7 +16,7 @@ namespace undertone {
 namespace {
 
 // An MP3 file that exceeds its declared size by more than this has further audio appended.
-constexpr int64_t kMaxTrailingJunkBytes = 1024;
+constexpr int64_t kMaxMp3SurplusBytes = 1024;
 
 constexpr size_t kMaxMp3FrameBytes = 1441;
 constexpr int64_t kMaxAacPaddingSamples = 4096;
@@ -31,6 +31,14 @@ bool endsInZeros(const File& file, ByteRange range) {
   std::array<uint8_t, kMaxMp3FrameBytes> tail = {};
   file.readAt(std::max<int64_t>(range.endOffset - std::ssize(tail), range.startOffset), tail);
   return std::all_of(tail.begin(), tail.end(), [](uint8_t byte) { return byte == 0; });
+}
+
+// The codec discards as many samples from the packet's end as its side data states.
+void reduceEndPadding(AVPacket& packet, int64_t sampleCount) {
+  if (uint8_t* sideData = av_packet_get_side_data(&packet, AV_PKT_DATA_SKIP_SAMPLES, nullptr)) {
+    uint8_t* paddingField = sideData + 4;
+    AV_WL32(paddingField, std::max<int64_t>(AV_RL32(paddingField) - sampleCount, 0));
+  }
 }
 
 }  // namespace
@@ -62,6 +70,9 @@ const AVPacket* Demuxer::readPacket() {
     assignRawTimestamp();
   } else if (container_.getStream().codecpar->codec_id == AV_CODEC_ID_VORBIS) {
     correctVorbisPadding();
+  } else if (hasPadding_) {
+    // FFmpeg 9 would trim to the rounded edit list; the caller trims to the declared duration.
+    reduceEndPadding(*packet_, kMaxAacPaddingSamples);
   }
   return packet_.get();
 }
@@ -96,7 +107,7 @@ void Demuxer::readMp3Duration(const File& file) {
   }
   nextRawTimestamp_ = -header->delay;
   const int64_t surplusBytes = audioRange.getSize() - header->streamSizeBytes;
-  if (surplusBytes <= kMaxTrailingJunkBytes) {
+  if (surplusBytes <= kMaxMp3SurplusBytes) {
     declaredDuration_ = header->duration;
     hasPadding_ = true;
     isDurationVerified_ = surplusBytes >= 0 && !endsInZeros(file, audioRange);
@@ -161,11 +172,7 @@ void Demuxer::correctVorbisPadding() {
   if (!surplusVorbisPadding_) {
     surplusVorbisPadding_ = packet_->pts == 0 ? packet_->duration : 0;
   }
-  if (uint8_t* sideData =
-          av_packet_get_side_data(packet_.get(), AV_PKT_DATA_SKIP_SAMPLES, nullptr)) {
-    uint8_t* paddingField = sideData + 4;
-    AV_WL32(paddingField, std::max<int64_t>(AV_RL32(paddingField) - *surplusVorbisPadding_, 0));
-  }
+  reduceEndPadding(*packet_, *surplusVorbisPadding_);
 }
 
 // A packet's `pos` is the offset of the page on which it starts.

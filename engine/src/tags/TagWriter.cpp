@@ -18,7 +18,8 @@ constexpr const char* kAudioDependentKeyParts[] = {
     "CHANNEL_MASK", "FILETYPE",   "MAJOR_BRAND", "MINOR_VERSION", "COMPATIBLE_BRANDS",
 };
 
-// TagChanges with its text converted and its cover loaded, so that bad input fails before a write.
+// TagChanges with its text converted and its cover loaded, so that invalid input fails before a
+// write.
 struct PreparedChanges {
   std::vector<std::pair<TextField, String>> texts;
   bool isCoverChanged = false;

@@ -35,7 +35,7 @@ double measureAmplitude(SignalView signal, double frequencyHz, int sampleRate,
 // Returns the frequency of a single tone from its interpolated rising zero crossings.
 double measureFrequency(SignalView signal, int sampleRate);
 
-// Returns the largest absolute second difference of either channel. It is tiny for a low tone, and
+// Returns the largest absolute second difference of either channel. It is small for a low tone, and
 // about the size of the step at a click.
 double measureDiscontinuity(SignalView signal);
 
