@@ -48,6 +48,12 @@ OfflineRenderer::OfflineRenderer(std::unique_ptr<Decoder> decoder, const Offline
   const auto segments = std::make_shared<const SegmentList>(track.segments);
   const Timeline timeline(*segments, decoder->getSampleRate(), decoder->measureFrameCount());
   frameCount_ = convertMsToFrames(timeline.measureOutputMs(0, track.effect.speed), sampleRate_);
+  // A skip to the rounded duration may not cover the last frame itself.
+  const std::int64_t tailFrame =
+      timeline.getEndFrame() - timeline.convertToFrames(Timeline::kSpliceMs);
+  if (timeline.findPlayableFrame(tailFrame) == timeline.getEndFrame()) {
+    endFadeFrameCount_ = convertMsToFrames(Timeline::kSpliceMs, sampleRate_);
+  }
   isAudioUntouched_ = decoder->getSampleRate() == sampleRate_ && leavesAudioUntouched(settings);
 
   // A std::function cannot hold a unique_ptr.
@@ -74,6 +80,7 @@ std::size_t OfflineRenderer::renderFrames(std::span<StereoFrame> output) {
   output =
       output.first(std::min<std::int64_t>(std::ssize(output), frameCount_ - renderedFrameCount_));
   renderMix(output);
+  applyEndFade(output);
   renderedFrameCount_ += std::ssize(output);
   return output.size();
 }
@@ -106,6 +113,15 @@ void OfflineRenderer::renderMix(std::span<StereoFrame> output) {
     mixer_.renderFrames(output.first(frameCount));
     mixedFrameCount_ += frameCount;
     output = output.subspan(frameCount);
+  }
+}
+
+// The stretcher and the filters spread the fade before a final skip past the end of the output.
+void OfflineRenderer::applyEndFade(std::span<StereoFrame> output) const {
+  const std::int64_t lastIndex = frameCount_ - renderedFrameCount_ - 1;
+  for (std::int64_t index = std::max<std::int64_t>(lastIndex - endFadeFrameCount_ + 1, 0);
+       index < std::ssize(output); ++index) {
+    output[index] = output[index] * (static_cast<float>(lastIndex - index) / endFadeFrameCount_);
   }
 }
 

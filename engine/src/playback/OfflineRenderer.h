@@ -56,6 +56,7 @@ class OfflineRenderer {
  private:
   void addLayer(const OfflineLayer& layer);
   void renderMix(std::span<StereoFrame> output);
+  void applyEndFade(std::span<StereoFrame> output) const;
   void waitForDecoders(std::size_t frameCount);
 
   int sampleRate_;
@@ -63,6 +64,8 @@ class OfflineRenderer {
   std::vector<std::shared_ptr<LayerStream>> layers_;
   Mixer mixer_;
   std::int64_t frameCount_ = 0;
+  // 0 unless the track ends in a skip.
+  std::int64_t endFadeFrameCount_ = 0;
   std::int64_t renderedFrameCount_ = 0;
   std::int64_t mixedFrameCount_ = 0;
   bool isAudioUntouched_ = false;

@@ -55,6 +55,13 @@ TEST_F(OfflineRendering, ReportsProcessedAudio) {
   }
 }
 
+TEST_F(OfflineRendering, FadesOutStretchedAudioBeforeAFinalSkip) {
+  const auto settings =
+      createOfflineSettings(createSettings(createEffect(0.8), {createSkip(601, 1000)}));
+  const Signal output = renderFile(writeFile(createTone(1.0004)), settings);
+  EXPECT_LT(measurePeak(SignalView(output).last(4)), 0.002);
+}
+
 TEST_F(OfflineRendering, IsEmptyForAWhollySkippedTrack) {
   const auto settings = createOfflineSettings(createSettings({}, {createSkip(0, 1000)}));
   EXPECT_EQ(renderFile(writeFile(createTone(1.0004)), settings).size(), 0u);
