@@ -58,7 +58,8 @@ describe('Overlay', () => {
     render(<TwoOverlays isFirstOpen />);
 
     screen.rerender(<TwoOverlays isFirstOpen={false} onFirstClosed={onClosed} />);
-    await waitFor(() => expect(screen.queryByText('First')).toBeNull());
+    // A count, because formatting an element for each failed attempt can exceed the timeout.
+    await waitFor(() => expect(screen.queryAllByText('First').length).toBe(0));
     didUpdate.mockRestore();
     expect(onClosed).not.toHaveBeenCalled();
 

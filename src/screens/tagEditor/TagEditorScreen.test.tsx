@@ -24,7 +24,8 @@ const typeText = (label, text) =>
 const getSentChanges = () => services.audioEngine.getCalls('writeTags').map((call) => call[1]);
 const readFile = () => readFakeAudio(services.disk, file.uri);
 const listCachePaths = () => services.disk.listPaths().filter((path) => path.includes('/cache/'));
-const waitUntilClosed = () => waitFor(() => expect(screen.queryByLabelText('Comments')).toBeNull());
+const waitUntilClosed = () =>
+  waitFor(() => expect(screen.queryAllByLabelText('Comments').length).toBe(0));
 
 /** Does not wait for the save, which may be held or may be waiting for an answer. */
 function pressSave() {

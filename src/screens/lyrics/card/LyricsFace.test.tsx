@@ -96,6 +96,6 @@ describe('LyricsFace', () => {
     const [, handleBackPress] = addListener.mock.lastCall;
     await runAndFlush(handleBackPress);
     expect(screen.getByRole('button', { name: 'Show lyrics' })).toBeOnTheScreen();
-    await waitFor(() => expect(screen.queryByText('One')).toBeNull());
+    await waitFor(() => expect(screen.queryAllByText('One').length).toBe(0));
   });
 });
