@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/theme/theme';
 import { HEADER_HEIGHT, PAGE_PADDING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 
 /** The page background: below the status bar, and above the keyboard. */
@@ -40,6 +41,11 @@ export function ScreenHeader({ title, action }: { title: string; action?: ReactN
       <View style={[styles.headerSide, styles.headerEnd]}>{action}</View>
     </View>
   );
+}
+
+/** The `action` of a `ScreenHeader` on a screen that edits something. */
+export function HeaderSaveButton(buttonProps: Omit<ButtonProps, 'label' | 'variant'>) {
+  return <Button label="Save" variant="ghost" {...buttonProps} />;
 }
 
 interface ScreenContentProps extends ScrollViewProps {

@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { ScreenHeader } from '@/components/ui/Screen';
+import { HeaderSaveButton, ScreenHeader } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { formatLyricsSummary, summarizeLyrics } from '@/domain/lyrics';
 import type { ScreenProps } from '@/navigation/routes';
@@ -42,9 +42,7 @@ function LyricsEditor(props: LoadedLyricsProps) {
       <ScreenHeader
         title={TITLE}
         action={
-          <Button
-            label="Save"
-            variant="ghost"
+          <HeaderSaveButton
             disabled={!editor.hasChanges}
             isBusy={editor.isSaving}
             onPress={editor.saveText}

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TrackSummary } from '@/components/TrackSummary';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useConfirm } from '@/components/ui/ConfirmationProvider';
-import { ScreenHeader } from '@/components/ui/Screen';
+import { HeaderSaveButton, ScreenHeader } from '@/components/ui/Screen';
 import { formatCount, joinDetails } from '@/domain/format';
 import { applyTaps, getSyncLines } from '@/domain/lyricsSync';
 import { useStores } from '@/hooks/useStores';
@@ -74,9 +73,7 @@ function LyricsSync({ track, lyrics }: LoadedLyricsProps) {
       <ScreenHeader
         title={TITLE}
         action={
-          <Button
-            label="Save"
-            variant="ghost"
+          <HeaderSaveButton
             disabled={sync.taps.length === 0}
             isBusy={isSaving}
             onPress={saveTaps}

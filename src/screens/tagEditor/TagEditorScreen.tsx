@@ -1,10 +1,9 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { HeaderSaveButton, Screen, ScreenHeader } from '@/components/ui/Screen';
 import { splitFileName } from '@/domain/fileName';
 import { getEditedTexts, getTagTexts } from '@/domain/tagTexts';
 import type { Track } from '@/domain/track';
@@ -39,15 +38,7 @@ function TagEditor({ track }: { track: Track }) {
     <>
       <ScreenHeader
         title={TITLE}
-        action={
-          <Button
-            label="Save"
-            variant="ghost"
-            disabled={!hasChanges}
-            isBusy={isSaving}
-            onPress={saveChanges}
-          />
-        }
+        action={<HeaderSaveButton disabled={!hasChanges} isBusy={isSaving} onPress={saveChanges} />}
       />
       <TagForm
         texts={texts}

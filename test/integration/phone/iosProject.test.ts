@@ -69,7 +69,8 @@ describe('Info.plist', () => {
 
   it('names a scene delegate that the app defines', () => {
     const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
-    const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const [{ UISceneDelegateClassName }] =
+      UISceneConfigurations.UIWindowSceneSessionRoleApplication;
 
     const className = UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { HeaderSaveButton } from '@/components/ui/Screen';
 import type { Effect } from '@/domain/effect';
 import { describeEffect } from '@/domain/effectText';
 import { useStores } from '@/hooks/useStores';
@@ -33,10 +33,8 @@ export function SaveEffectButton({ draft }: { draft: EffectDraft }) {
 
   return (
     <>
-      <Button
-        label="Save"
+      <HeaderSaveButton
         aria-label="Save effect"
-        variant="ghost"
         disabled={!hasChanges}
         onPress={() => setDialog({ editedEffect: source?.isTemplate ? null : source })}
       />
