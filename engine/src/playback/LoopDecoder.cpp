@@ -9,7 +9,7 @@ namespace undertone {
 LoopDecoder::LoopDecoder(SharedFile file, int sampleRate) : decoder_(std::move(file)) {
   if (decoder_.getSampleRate() != sampleRate) {
     resampler_.emplace(sampleRate);
-    resampler_->reset(decoder_.getSampleRate(), 1, 0);
+    resampler_->resetState(decoder_.getSampleRate(), 1, 0);
   }
 }
 

@@ -10,7 +10,8 @@ void TrackCursor::startAt(double positionMs, bool fadesIn) {
   anchorStreamPosition_ = 0;
   reader_.startAt(anchorFrame_, fadesIn || anchorFrame_ > 0);
   const EffectParameters& effect = getSpanEffect();
-  stretcher_.reset(tracks_.current->source->getSampleRate(), effect.speed, effect.pitchSemitones);
+  stretcher_.resetState(tracks_.current->source->getSampleRate(), effect.speed,
+                        effect.pitchSemitones);
 }
 
 void TrackCursor::continueWithSuccessor() {

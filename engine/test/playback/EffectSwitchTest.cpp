@@ -13,18 +13,18 @@ EffectParameters createMuffled() {
 
 TEST_F(EffectSwitch, FilterIsHeardWithin50MsAndCompleteAfterTheFade) {
   playSignal(createTones({4000}, 2, kSampleRate));
-  render(0.5);
+  renderSeconds(0.5);
   player_.setEffect(createMuffled(), 80);
-  render(0.5);
+  renderSeconds(0.5);
   EXPECT_LT(measureRms(getOutput(0.54, 0.55)), 0.9 * measureRms(getOutput(0.4, 0.5)));
   EXPECT_LT(measureRms(getOutput(0.6, 0.7)), 0.02 * measureRms(getOutput(0.4, 0.5)));
 }
 
 TEST_F(EffectSwitch, PitchIsHeardWithin50MsAndKeepsTheSpeed) {
   playSignal(createTones({1000}, 3, kSampleRate));
-  render(0.5);
+  renderSeconds(0.5);
   player_.setEffect(createEffect(1, 3), 80);
-  render(1);
+  renderSeconds(1);
   EXPECT_GT(measureFrequency(getOutput(0.54, 0.55), kSampleRate), 1010);
   EXPECT_NEAR(measureFrequency(getOutput(0.8, 1.4), kSampleRate), 1189.2, 1);
   EXPECT_NEAR(getPositionMs(), 1500, 55);
@@ -32,12 +32,12 @@ TEST_F(EffectSwitch, PitchIsHeardWithin50MsAndKeepsTheSpeed) {
 
 TEST_F(EffectSwitch, ResumesWithAnEffectThatWasSetWhilePaused) {
   playSignal(createTones({4000}, 2, kSampleRate));
-  render(0.2);
+  renderSeconds(0.2);
   player_.pausePlayback();
-  render(0.1);
+  renderSeconds(0.1);
   player_.setEffect(createMuffled(), 300);
   player_.startPlayback();
-  render(0.2);
+  renderSeconds(0.2);
   EXPECT_LT(measurePeak(getOutput(0.3, 0.4)), 0.01);
 }
 
@@ -45,15 +45,15 @@ TEST_F(EffectSwitch, LetsTheReverbTailDecayAfterASwitchToNone) {
   Signal burst = createNoise(0.5, kSampleRate);
   burst.resize(3 * kSampleRate);
   playSignal(burst, createSettings(createReverb()));
-  render(0.5);
+  renderSeconds(0.5);
   player_.setEffect({}, 80);
-  render(0.5);
+  renderSeconds(0.5);
   EXPECT_GT(measureRms(getOutput(0.8, 0.9)), 0.005);
 }
 
 TEST_F(EffectSwitch, LimitsALoudMasterWithReverb) {
   playSignal(createTones({220}, 2, kSampleRate, 1), createSettings(createReverb()));
-  render(2);
+  renderSeconds(2);
   EXPECT_LE(convertToDecibels(measurePeak(recording_)), Limiter::kCeilingDecibels + 0.01);
 }
 
@@ -61,9 +61,9 @@ TEST_F(EffectSwitch, MutesOneEarFromTheFirstFrame) {
   TrackSettings settings = createSettings(createReverb());
   settings.balanceL = 0;
   playSignal(createTone(2), settings);
-  render(0.5);
+  renderSeconds(0.5);
   player_.pausePlayback();
-  render(0.2);
+  renderSeconds(0.2);
   EXPECT_EQ(measureRms(recording_, &StereoFrame::left), 0);
   EXPECT_GT(measureRms(recording_, &StereoFrame::right), 0.05);
 }
@@ -73,16 +73,16 @@ class CallbackSize : public PlayerFixture, public testing::WithParamInterface<in
 TEST_P(CallbackSize, SwitchesInQuickSuccessionWithoutSilenceClickOrJump) {
   callbackFrameCount_ = GetParam();
   playSignal(createTone(10));
-  render(0.3);
+  renderSeconds(0.3);
   for (int round = 0; round < 3; ++round) {
     for (const EffectParameters& effect :
          {createEffect(0.8, -2), createMuffled(), createEffect(1, 3), createEffect(1.25),
           EffectParameters()}) {
       player_.setEffect(effect, 80);
-      render(0.03 + 0.04 * round);
+      renderSeconds(0.03 + 0.04 * round);
     }
   }
-  render(0.5);
+  renderSeconds(0.5);
 
   EXPECT_GT(measureMinimumRms(getOutput(0.1, 1.8)), 0.05);
   EXPECT_LT(measureDiscontinuity(getOutput(0.1, 1.8)), kClickThreshold);

@@ -22,9 +22,10 @@ TEST_F(ExportMatch, AnExportedFileEqualsARecordingOfLivePlayback) {
   exportTrack(request, false, [](double) {});
   loadTrack(path, request.track);
   player_.startPlayback();
-  render(4.1);
+  renderSeconds(4.1);
 
-  EXPECT_LT(measureDifference(slice(decodeFile(request.outputPath), 0, 4), getOutput(0, 4)), 1e-6);
+  EXPECT_LT(measureDifference(slicePlayback(decodeFile(request.outputPath), 0, 4), getOutput(0, 4)),
+            1e-6);
 }
 
 }  // namespace

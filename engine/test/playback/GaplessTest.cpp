@@ -14,7 +14,7 @@ class Gapless : public PlayerFixture {
 TEST_F(Gapless, JoinsTwoTracksBitForBit) {
   playSignal(first_);
   setNextTrack(writeFile(second_));
-  render(3.1);
+  renderSeconds(3.1);
   EXPECT_EQ(measureDifference(getOutput(0, 1), first_), 0);
   EXPECT_EQ(measureDifference(getOutput(1, 3), second_), 0);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1 next 2", "ended 2"));
@@ -23,11 +23,11 @@ TEST_F(Gapless, JoinsTwoTracksBitForBit) {
 TEST_F(Gapless, ReportsPositionsOfTheNextTrackAndTakesCommandsForIt) {
   playSignal(first_);
   setNextTrack(writeFile(second_));
-  render(1.2);
+  renderSeconds(1.2);
   player_.seek(1500);
-  render(0.3);
+  renderSeconds(0.3);
   EXPECT_EQ(listener_.getPositions().back().playbackId, 2);
-  EXPECT_EQ(measureDifference(getOutput(1.21, 1.4), slice(second_, 1.51, 1.7)), 0);
+  EXPECT_EQ(measureDifference(getOutput(1.21, 1.4), slicePlayback(second_, 1.51, 1.7)), 0);
 }
 
 TEST_F(Gapless, AppliesTheEffectSegmentsAndBalanceOfTheNextTrack) {
@@ -35,7 +35,7 @@ TEST_F(Gapless, AppliesTheEffectSegmentsAndBalanceOfTheNextTrack) {
   settings.balanceR = 0;
   playSignal(createTone(1));
   setNextTrack(writeFile(createTone(4)), settings);
-  render(2.02);
+  renderSeconds(2.02);
   EXPECT_NEAR(measureFrequency(getOutput(1.3, 1.9), kSampleRate), 440, 0.5);
   EXPECT_EQ(measureRms(getOutput(1.05, 2), &StereoFrame::right), 0);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1 next 2", "ended 2"));
@@ -44,7 +44,7 @@ TEST_F(Gapless, AppliesTheEffectSegmentsAndBalanceOfTheNextTrack) {
 TEST_F(Gapless, ContinuesAtAnotherSampleRate) {
   playSignal(createTone(1));
   setNextTrack(writeFile(createTone(1, 44100), 44100));
-  render(2);
+  renderSeconds(2);
   EXPECT_GT(measureMinimumRms(getOutput(0.1, 1.9)), 0.13);
   EXPECT_LT(measureDiscontinuity(getOutput(0.1, 1.9)), kClickThreshold);
   EXPECT_NEAR(measureFrequency(getOutput(1.1, 1.9), kSampleRate), 220, 0.05);
@@ -53,35 +53,35 @@ TEST_F(Gapless, ContinuesAtAnotherSampleRate) {
 TEST_F(Gapless, CarriesTheReverbTailIntoTheNextTrack) {
   playSignal(first_, createSettings(createReverb()));
   setNextTrack(writeFile(Signal(kSampleRate * 2)));
-  render(1.5);
+  renderSeconds(1.5);
   EXPECT_GT(measureRms(getOutput(1.2, 1.3)), 0.005);
 }
 
 TEST_F(Gapless, PlaysANextTrackThatIsReplacedJustBeforeTheEnd) {
   playSignal(first_);
   setNextTrack(writeFile(createTone(1)));
-  render(0.99);
+  renderSeconds(0.99);
   setNextTrack(writeFile(second_));
-  render(1);
-  EXPECT_EQ(measureDifference(getOutput(1, 1.9), slice(second_, 0, 0.9)), 0);
+  renderSeconds(1);
+  EXPECT_EQ(measureDifference(getOutput(1, 1.9), slicePlayback(second_, 0, 0.9)), 0);
 }
 
 TEST_F(Gapless, SeeksBackJustBeforeTheEndAndStillJoinsTheTracks) {
   playSignal(first_);
   setNextTrack(writeFile(second_));
-  render(0.99);
+  renderSeconds(0.99);
   player_.seek(500);
-  render(1.1);
-  EXPECT_EQ(measureDifference(getOutput(1.49, 1.99), slice(second_, 0, 0.5)), 0);
+  renderSeconds(1.1);
+  EXPECT_EQ(measureDifference(getOutput(1.49, 1.99), slicePlayback(second_, 0, 0.5)), 0);
 }
 
 TEST_F(Gapless, StopsWhenTheNextTrackHasBeenCleared) {
   playSignal(first_);
   setNextTrack(writeFile(second_));
-  render(0.99);
+  renderSeconds(0.99);
   Completion completion;
   player_.setNextTrack(std::nullopt, createCallback(completion));
-  render(0.3);
+  renderSeconds(0.3);
   EXPECT_EQ(completion.get(), "OK");
   EXPECT_EQ(measurePeak(getOutput(1, 1.2)), 0);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1"));
@@ -90,14 +90,14 @@ TEST_F(Gapless, StopsWhenTheNextTrackHasBeenCleared) {
 TEST_F(Gapless, StopsWhenTheNextTrackIsMissing) {
   playSignal(first_);
   EXPECT_EQ(setNextTrack(directory_.getPath("missing.flac")).get(), "FILE_NOT_FOUND");
-  render(1.1);
+  renderSeconds(1.1);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1"));
 }
 
 TEST_F(Gapless, EndsAWhollySkippedNextTrackAtOnce) {
   playSignal(first_);
   setNextTrack(writeFile(second_), createSettings({}, {createSkip(0, 2000)}));
-  render(1.01);
+  renderSeconds(1.01);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1 next 2", "ended 2"));
 }
 
@@ -118,7 +118,7 @@ TEST_P(SplitTone, PlaysThroughWithoutAGap) {
   loadTrack(firstPath, createSettings(createEffect(speed)));
   setNextTrack(secondPath, createSettings(createEffect(speed)));
   player_.startPlayback();
-  render(2.1);
+  renderSeconds(2.1);
 
   // A lossy encoder distorts the abrupt edges of each half, so the reference is the joined files.
   Signal joined = decodeFile(firstPath);
@@ -126,11 +126,11 @@ TEST_P(SplitTone, PlaysThroughWithoutAGap) {
   joined.insert(joined.end(), secondHalf.begin(), secondHalf.end());
   const Signal output(getOutput(0.5, 2).begin(), getOutput(0.5, 2).end());
   player_.unloadTrack();
-  render(0.1);
+  renderSeconds(0.1);
   recording_.clear();
   loadTrack(writeFile(joined, kFileSampleRate), createSettings(createEffect(speed)));
   player_.startPlayback();
-  render(2.1);
+  renderSeconds(2.1);
 
   EXPECT_EQ(joined.size(), tone.size());
   EXPECT_LT(measureDifference(output, getOutput(0.5, 2)), 1e-4);

@@ -73,8 +73,8 @@ TEST_F(OfflineRendering, FadesTheReverbTailAndTheLayersInsideTheLength) {
   OfflineSettings settings = createOfflineSettings(createSettings(createReverb()));
   settings.layers = {{writeFile(createNoise(1, kSampleRate)), 1}};
   const Signal output = renderFile(writeFile(burst), settings);
-  EXPECT_GT(measureRms(slice(output, 1.55, 1.6)), 0.05);
-  EXPECT_LT(measurePeak(slice(output, 1.999, 2)), 0.002);
+  EXPECT_GT(measureRms(slicePlayback(output, 1.55, 1.6)), 0.05);
+  EXPECT_LT(measurePeak(slicePlayback(output, 1.999, 2)), 0.002);
 }
 
 TEST_F(OfflineRendering, IsDeterministic) {
@@ -95,8 +95,9 @@ TEST_F(OfflineRendering, MatchesLivePlayback) {
   loadTrack(path, settings.track);
   player_.startPlayback();
   playLayer("rain", rain, 0.5);
-  render(4.1);
-  EXPECT_LT(measureDifference(slice(renderFile(path, settings), 0, 4), getOutput(0, 4)), 1e-3);
+  renderSeconds(4.1);
+  EXPECT_LT(measureDifference(slicePlayback(renderFile(path, settings), 0, 4), getOutput(0, 4)),
+            1e-3);
 }
 
 TEST_F(OfflineRendering, ThrowsForAMissingLayer) {
@@ -135,9 +136,9 @@ TEST_P(RandomSegments, LastAsLongAsTheFormulaSays) {
 
   loadTrack(path, track);
   player_.startPlayback();
-  render(expectedMs / 1000 - 0.002);
+  renderSeconds(expectedMs / 1000 - 0.002);
   EXPECT_THAT(listener_.getEvents(), testing::IsEmpty());
-  render(0.004);
+  renderSeconds(0.004);
   EXPECT_THAT(listener_.getEvents(), testing::ElementsAre("ended 1"));
 }
 

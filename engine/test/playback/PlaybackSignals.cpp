@@ -9,7 +9,7 @@ Signal createTone(double durationSeconds, int sampleRate) {
   return createTones({220}, durationSeconds, sampleRate);
 }
 
-SignalView slice(SignalView signal, double startSeconds, double endSeconds) {
+SignalView slicePlayback(SignalView signal, double startSeconds, double endSeconds) {
   return sliceSeconds(signal, startSeconds, endSeconds, kSampleRate);
 }
 

@@ -14,7 +14,7 @@ constexpr double kClickThreshold = 0.002;
 // Returns a 220 Hz tone with an amplitude of 0.2.
 Signal createTone(double durationSeconds, int sampleRate = kSampleRate);
 
-SignalView slice(SignalView signal, double startSeconds, double endSeconds);
+SignalView slicePlayback(SignalView signal, double startSeconds, double endSeconds);
 
 // Returns the largest absolute difference of two signals, or infinity when their lengths differ.
 double measureDifference(SignalView actual, SignalView expected);

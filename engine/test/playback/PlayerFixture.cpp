@@ -115,7 +115,7 @@ void PlayerFixture::playLayer(const std::string& id, SignalView signal, double v
   player_.setLayer(id, volume, true);
 }
 
-void PlayerFixture::render(double durationSeconds) {
+void PlayerFixture::renderSeconds(double durationSeconds) {
   const size_t batchFrameCount = kSampleRate / 5 / callbackFrameCount_ * callbackFrameCount_;
   const size_t endIndex = recording_.size() + std::lround(durationSeconds * kSampleRate);
   player_.waitUntilIdle();
@@ -139,7 +139,7 @@ void PlayerFixture::pullFrames(size_t frameCount) {
 
 SignalView PlayerFixture::getOutput(double startSeconds, double endSeconds) const {
   static const int latencyFrameCount = Limiter(kSampleRate).getLatencyFrames();
-  return slice(SignalView(recording_).subspan(latencyFrameCount), startSeconds, endSeconds);
+  return slicePlayback(SignalView(recording_).subspan(latencyFrameCount), startSeconds, endSeconds);
 }
 
 }  // namespace undertone::test

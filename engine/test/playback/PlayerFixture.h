@@ -77,7 +77,7 @@ class PlayerFixture : public testing::Test {
   void playLayer(const std::string& id, SignalView signal, double volume = 1);
 
   // Appends to the recording, and lets decoding and events catch up.
-  void render(double durationSeconds);
+  void renderSeconds(double durationSeconds);
   // Appends to the recording without waiting for the engine's threads.
   void pullFrames(size_t frameCount);
 

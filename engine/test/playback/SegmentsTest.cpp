@@ -13,15 +13,15 @@ class Segments : public PlayerFixture {
 
 TEST_F(Segments, SkipIsSampleAccurate) {
   playSignal(noise_, createSettings({}, {createSkip(1000, 9000)}));
-  render(2.1);
-  EXPECT_EQ(measureDifference(getOutput(0, 0.995), slice(noise_, 0, 0.995)), 0);
-  EXPECT_EQ(measureDifference(getOutput(1, 2), slice(noise_, 9, 10)), 0);
+  renderSeconds(2.1);
+  EXPECT_EQ(measureDifference(getOutput(0, 0.995), slicePlayback(noise_, 0, 0.995)), 0);
+  EXPECT_EQ(measureDifference(getOutput(1, 2), slicePlayback(noise_, 9, 10)), 0);
   EXPECT_NEAR(getPositionMs(), 10100, 55);
 }
 
 TEST_F(Segments, SkipHasNoGapOrClick) {
   playSignal(createTone(5), createSettings({}, {createSkip(1001, 3003.3)}));
-  render(2);
+  renderSeconds(2);
   EXPECT_LT(measureDiscontinuity(getOutput(0.5, 1.5)), kClickThreshold);
   EXPECT_GT(measureMinimumRms(getOutput(0.5, 1.5)), 0.1);
 }
@@ -33,50 +33,50 @@ TEST_F(Segments, SkipInAVbrMp3LandsOnTheExactFrame) {
       writeEncodedFile(directory_.getPath("vbr.mp3"), signal, kSampleRate, {"-q:a", "4"});
   loadTrack(path, createSettings({}, {createSkip(1000, 17000)}));
   player_.startPlayback();
-  render(2.1);
-  EXPECT_LT(measureDifference(getOutput(1, 2), slice(decodeFile(path), 17, 18)), 1e-4);
+  renderSeconds(2.1);
+  EXPECT_LT(measureDifference(getOutput(1, 2), slicePlayback(decodeFile(path), 17, 18)), 1e-4);
 }
 
 TEST_F(Segments, AdjacentSkipsActAsOne) {
   playSignal(noise_, createSettings({}, {createSkip(3000, 7000), createSkip(1000, 3000)}));
-  render(2.1);
-  EXPECT_EQ(measureDifference(getOutput(1, 2), slice(noise_, 7, 8)), 0);
+  renderSeconds(2.1);
+  EXPECT_EQ(measureDifference(getOutput(1, 2), slicePlayback(noise_, 7, 8)), 0);
 }
 
 TEST_F(Segments, SkipAtZeroStartsAtItsEnd) {
   playSignal(noise_, createSettings({}, {createSkip(0, 5000)}));
-  render(1.1);
+  renderSeconds(1.1);
   EXPECT_EQ(listener_.getPositions().front().positionMs, 5000);
-  EXPECT_EQ(measureDifference(getOutput(0.005, 1), slice(noise_, 5.005, 6)), 0);
+  EXPECT_EQ(measureDifference(getOutput(0.005, 1), slicePlayback(noise_, 5.005, 6)), 0);
 }
 
 TEST_F(Segments, SkipToTheRoundedEndEndsTheTrackWithoutAClick) {
   playSignal(createTone(8.0014), createSettings({}, {createSkip(1001, 8001)}));
-  render(1.02);
+  renderSeconds(1.02);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1"));
   EXPECT_LT(measureDiscontinuity(getOutput(0.5, 1.01)), kClickThreshold);
 }
 
 TEST_F(Segments, WhollySkippedTrackEndsAtOnce) {
   playSignal(noise_, createSettings({}, {createSkip(0, 12000)}));
-  render(0.01);
+  renderSeconds(0.01);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1"));
   EXPECT_EQ(measurePeak(recording_), 0);
 }
 
 TEST_F(Segments, SeekIntoASkipLandsAtItsEnd) {
   playSignal(noise_, createSettings({}, {createSkip(4000, 9000)}));
-  render(0.5);
+  renderSeconds(0.5);
   player_.seek(5000);
-  render(0.6);
-  EXPECT_EQ(measureDifference(getOutput(0.51, 1), slice(noise_, 9.01, 9.5)), 0);
+  renderSeconds(0.6);
+  EXPECT_EQ(measureDifference(getOutput(0.51, 1), slicePlayback(noise_, 9.01, 9.5)), 0);
 }
 
 TEST_F(Segments, SkipsInSourceTimeAtAnotherSpeed) {
   playSignal(createTone(12), createSettings(createEffect(2), {createSkip(2000, 10000)}));
-  render(1.99);
+  renderSeconds(1.99);
   EXPECT_THAT(listener_.getEvents(), IsEmpty());
-  render(0.02);
+  renderSeconds(0.02);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1"));
 }
 
@@ -87,7 +87,7 @@ TEST_F(Segments, PlaysThroughHundredsOfSkipsThatAreAMillisecondApart) {
   }
   loadTrack(writeFile(createTone(101, 8000), 8000), createSettings(createEffect(1, 3), skips));
   player_.startPlayback();
-  render(1.01);
+  renderSeconds(1.01);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1"));
   EXPECT_EQ(player_.getUnderrunCount(), 0);
 }
@@ -95,7 +95,7 @@ TEST_F(Segments, PlaysThroughHundredsOfSkipsThatAreAMillisecondApart) {
 TEST_F(Segments, SegmentEffectReplacesTheTrackEffect) {
   playSignal(createTone(4), createSettings(createEffect(1, -12),
                                            {createEffectSegment(1000, 2000, createEffect(1, 12))}));
-  render(3);
+  renderSeconds(3);
   EXPECT_NEAR(measureFrequency(getOutput(0.3, 0.9), kSampleRate), 110, 0.5);
   EXPECT_NEAR(measureFrequency(getOutput(1.3, 1.9), kSampleRate), 440, 0.5);
   EXPECT_NEAR(measureFrequency(getOutput(2.3, 2.9), kSampleRate), 110, 0.5);
@@ -103,9 +103,9 @@ TEST_F(Segments, SegmentEffectReplacesTheTrackEffect) {
 
 TEST_F(Segments, TrackEffectSetInsideASegmentAppliesAfterIt) {
   playSignal(createTone(3), createSettings({}, {createEffectSegment(0, 1000, {})}));
-  render(0.2);
+  renderSeconds(0.2);
   player_.setEffect(createEffect(1, 12), 80);
-  render(1.8);
+  renderSeconds(1.8);
   EXPECT_NEAR(measureFrequency(getOutput(0.4, 0.9), kSampleRate), 220, 0.5);
   EXPECT_NEAR(measureFrequency(getOutput(1.3, 1.9), kSampleRate), 440, 0.5);
 }
@@ -114,41 +114,41 @@ TEST_F(Segments, SegmentShorterThanTheCrossfadeDoesNotClick) {
   player_.setCrossfade(300);
   playSignal(createTone(3), createSettings({}, {createEffectSegment(500, 700, createEffect(0.8, 2)),
                                                 createEffectSegment(700, 900, createEffect(1.5))}));
-  render(2.1);
+  renderSeconds(2.1);
   EXPECT_LT(measureDiscontinuity(getOutput(0.1, 2)), kClickThreshold);
   EXPECT_NEAR(measureFrequency(getOutput(1.5, 2), kSampleRate), 220, 0.1);
 }
 
 TEST_F(Segments, EditAheadOfThePlayheadLeavesTheAudioIntact) {
   playSignal(noise_);
-  render(0.5);
+  renderSeconds(0.5);
   player_.setSegments({createSkip(1500, 9000)});
-  render(2.1);
-  EXPECT_EQ(measureDifference(getOutput(0, 1.495), slice(noise_, 0, 1.495)), 0);
-  EXPECT_EQ(measureDifference(getOutput(1.5, 2.5), slice(noise_, 9, 10)), 0);
+  renderSeconds(2.1);
+  EXPECT_EQ(measureDifference(getOutput(0, 1.495), slicePlayback(noise_, 0, 1.495)), 0);
+  EXPECT_EQ(measureDifference(getOutput(1.5, 2.5), slicePlayback(noise_, 9, 10)), 0);
 }
 
 TEST_F(Segments, SkipAddedJustAheadOfThePlayheadIsExact) {
   playSignal(noise_);
-  render(0.5);
+  renderSeconds(0.5);
   player_.setSegments({createSkip(520, 9000)});
-  render(1);
-  EXPECT_EQ(measureDifference(getOutput(0.52, 1.02), slice(noise_, 9, 9.5)), 0);
+  renderSeconds(1);
+  EXPECT_EQ(measureDifference(getOutput(0.52, 1.02), slicePlayback(noise_, 9, 9.5)), 0);
 }
 
 TEST_F(Segments, SkipRemovedJustAheadOfThePlayheadIsPlayed) {
   playSignal(noise_, createSettings({}, {createSkip(520, 9000)}));
-  render(0.5);
+  renderSeconds(0.5);
   player_.setSegments({});
-  render(1);
-  EXPECT_LT(measureDifference(getOutput(0, 1.4), slice(noise_, 0, 1.4)), 1e-6);
+  renderSeconds(1);
+  EXPECT_LT(measureDifference(getOutput(0, 1.4), slicePlayback(noise_, 0, 1.4)), 1e-6);
 }
 
 TEST_F(Segments, SkipAddedOverThePlayheadJumpsWithoutAGapOrClick) {
   playSignal(createTone(12));
-  render(0.501);
+  renderSeconds(0.501);
   player_.setSegments({createSkip(200, 9000)});
-  render(0.5);
+  renderSeconds(0.5);
   EXPECT_NEAR(getPositionMs(), 9500, 55);
   EXPECT_LT(measureDiscontinuity(getOutput(0.1, 0.9)), kClickThreshold);
   EXPECT_GT(measureMinimumRms(getOutput(0.1, 0.9)), 0.08);
@@ -156,9 +156,9 @@ TEST_F(Segments, SkipAddedOverThePlayheadJumpsWithoutAGapOrClick) {
 
 TEST_F(Segments, EffectSegmentAddedOverThePlayheadIsHeardAtOnce) {
   playSignal(createTone(3));
-  render(0.5);
+  renderSeconds(0.5);
   player_.setSegments({createEffectSegment(0, 3000, createEffect(1, 12))});
-  render(0.7);
+  renderSeconds(0.7);
   EXPECT_NEAR(measureFrequency(getOutput(0.75, 1.15), kSampleRate), 440, 1);
 }
 

@@ -20,7 +20,7 @@ class SleepTimers : public PlayerFixture {
 TEST_F(SleepTimers, FadesOverTheLast30Seconds) {
   playLayer("rain", createTone(1));
   startDurationTimer(70000);
-  render(69.9);
+  renderSeconds(69.9);
   EXPECT_NEAR(measurePeak(getOutput(39, 40)), 0.2, 0.001);
   EXPECT_NEAR(measurePeak(getOutput(55, 55.1)), 0.05, 0.002);
   EXPECT_LT(measurePeak(getOutput(69, 69.8)), 0.001);
@@ -31,7 +31,7 @@ TEST_F(SleepTimers, PausesTheTrackAndDeactivatesTheLayers) {
   playSignal(createTone(10));
   playLayer("rain", createTones({330}, 1, kSampleRate));
   startDurationTimer(4000);
-  render(5.6);
+  renderSeconds(5.6);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("expired"));
   EXPECT_LT(measurePeak(getOutput(4, 5.5)), 0.001);
   EXPECT_LT(measureDiscontinuity(getOutput(0.1, 5.5)), kClickThreshold);
@@ -43,18 +43,18 @@ TEST_F(SleepTimers, ResumesOnlyTheTrackAtFullLevelAfterExpiry) {
   playSignal(createTone(10));
   playLayer("rain", createTones({330}, 1, kSampleRate));
   startDurationTimer(1000);
-  render(1.5);
+  renderSeconds(1.5);
   player_.startPlayback();
-  render(0.5);
+  renderSeconds(0.5);
   EXPECT_NEAR(measurePeak(getOutput(1.55, 1.9)), 0.2, 0.001);
 }
 
 TEST_F(SleepTimers, RestoresTheLevelWhenCancelledDuringTheFade) {
   playLayer("rain", createTone(1));
   startDurationTimer(2000);
-  render(1.8);
+  renderSeconds(1.8);
   player_.setSleepTimer(std::nullopt);
-  render(1);
+  renderSeconds(1);
   EXPECT_NEAR(measurePeak(getOutput(2.2, 2.7)), 0.2, 0.001);
   EXPECT_LT(measureDiscontinuity(recording_), kClickThreshold);
   EXPECT_THAT(listener_.getEvents(), IsEmpty());
@@ -71,7 +71,7 @@ TEST_F(SleepTimers, FadesTowardsTheEndOfTheTrackAndOmitsTheNext) {
   playSignal(createTone(12));
   setNextTrack(writeFile(createTone(2)));
   player_.setSleepTimer(kEndOfTrackTimer);
-  render(12.5);
+  renderSeconds(12.5);
   EXPECT_NEAR(measurePeak(getOutput(1, 2)), 0.2, 0.001);
   EXPECT_NEAR(measurePeak(getOutput(7, 7.05)), 0.05, 0.003);
   EXPECT_LT(measurePeak(getOutput(11.9, 12.4)), 0.001);
@@ -82,9 +82,9 @@ TEST_F(SleepTimers, FadesTheLayersWhenASeekEndsTheTrack) {
   playSignal(createTone(20));
   playLayer("rain", createTones({330}, 1, kSampleRate));
   player_.setSleepTimer(kEndOfTrackTimer);
-  render(0.501);
+  renderSeconds(0.501);
   player_.seek(20000);
-  render(1);
+  renderSeconds(1);
   EXPECT_LT(measureDiscontinuity(getOutput(0.1, 1.4)), kClickThreshold);
   EXPECT_EQ(measurePeak(getOutput(1, 1.4)), 0);
 }

@@ -21,7 +21,7 @@ TEST(CountHeapOperations, DetectsAnAllocationAndItsRelease) {
 TEST_F(Transport, PlaysALoudTrackBitForBitFromTheFirstCallback) {
   const Signal noise = createNoise(4, kSampleRate, 1);
   playSignal(noise);
-  render(4.1);
+  renderSeconds(4.1);
   EXPECT_EQ(measureDifference(getOutput(0, 4), noise), 0);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1"));
   EXPECT_EQ(player_.getUnderrunCount(), 0);
@@ -29,7 +29,7 @@ TEST_F(Transport, PlaysALoudTrackBitForBitFromTheFirstCallback) {
 
 TEST_F(Transport, LoadsPausedAndReportsThePosition) {
   EXPECT_EQ(loadTrack(writeFile(createTone(2)), {}, 700).get(), "OK");
-  render(0.1);
+  renderSeconds(0.1);
   EXPECT_EQ(measurePeak(recording_), 0);
   EXPECT_EQ(getPositionMs(), 700);
   EXPECT_EQ(output_.startCount, 0);
@@ -37,7 +37,7 @@ TEST_F(Transport, LoadsPausedAndReportsThePosition) {
 
 TEST_F(Transport, ReportsSourceTimeEvery50Ms) {
   playSignal(createTone(3), createSettings(createEffect(2)));
-  render(1);
+  renderSeconds(1);
   EXPECT_NEAR(listener_.getPositions().size(), 21, 1);
   EXPECT_NEAR(getPositionMs(), 2000, 100);
 }
@@ -45,30 +45,30 @@ TEST_F(Transport, ReportsSourceTimeEvery50Ms) {
 TEST_F(Transport, SeeksToTheExactFrame) {
   const Signal noise = createNoise(20, kSampleRate);
   playSignal(noise);
-  render(0.5);
+  renderSeconds(0.5);
   player_.seek(15250);
-  render(1);
-  EXPECT_EQ(measureDifference(getOutput(0.51, 1.4), slice(noise, 15.26, 16.15)), 0);
+  renderSeconds(1);
+  EXPECT_EQ(measureDifference(getOutput(0.51, 1.4), slicePlayback(noise, 15.26, 16.15)), 0);
 }
 
 TEST_F(Transport, SeeksInQuickSuccessionWithoutAClick) {
   playSignal(createTone(10));
-  render(0.2);
+  renderSeconds(0.2);
   for (const double positionMs : {7001.0, 0.0, 3002.0, 9003.0, 1.0}) {
     player_.seek(positionMs);
-    render(0.003);
+    renderSeconds(0.003);
   }
-  render(0.2);
+  renderSeconds(0.2);
   EXPECT_LT(measureDiscontinuity(getOutput(0.1, 0.4)), kClickThreshold);
 }
 
 TEST_F(Transport, PausesAndResumesWithoutAClick) {
   playSignal(createTone(3));
-  render(0.501);
+  renderSeconds(0.501);
   player_.pausePlayback();
-  render(0.3);
+  renderSeconds(0.3);
   player_.startPlayback();
-  render(0.3);
+  renderSeconds(0.3);
   EXPECT_EQ(measurePeak(getOutput(0.52, 0.8)), 0);
   EXPECT_LT(measureDiscontinuity(getOutput(0.1, 1)), kClickThreshold);
 }
@@ -76,19 +76,19 @@ TEST_F(Transport, PausesAndResumesWithoutAClick) {
 TEST_F(Transport, ResumesAtTheFrameWhereTheFadeOutEnded) {
   const Signal noise = createNoise(3, kSampleRate);
   playSignal(noise);
-  render(0.5);
+  renderSeconds(0.5);
   player_.pausePlayback();
-  render(2.5);
+  renderSeconds(2.5);
   player_.startPlayback();
-  render(0.5);
-  EXPECT_EQ(measureDifference(getOutput(3.01, 3.4), slice(noise, 0.52, 0.91)), 0);
+  renderSeconds(0.5);
+  EXPECT_EQ(measureDifference(getOutput(3.01, 3.4), slicePlayback(noise, 0.52, 0.91)), 0);
 }
 
 TEST_F(Transport, ReplacesAPlayingTrackWithoutAClick) {
   playSignal(createTone(2));
-  render(0.501);
+  renderSeconds(0.501);
   playSignal(createTones({330}, 2, kSampleRate));
-  render(0.5);
+  renderSeconds(0.5);
   EXPECT_LT(measureDiscontinuity(getOutput(0.1, 0.9)), kClickThreshold);
   EXPECT_NEAR(measureFrequency(getOutput(0.6, 0.9), kSampleRate), 330, 0.1);
 }
@@ -96,28 +96,28 @@ TEST_F(Transport, ReplacesAPlayingTrackWithoutAClick) {
 TEST_F(Transport, PlaysAgainAfterASeekFromTheEnd) {
   const Signal noise = createNoise(1, kSampleRate);
   playSignal(noise);
-  render(1.5);
+  renderSeconds(1.5);
   player_.seek(500);
   player_.startPlayback();
-  render(0.6);
-  EXPECT_EQ(measureDifference(getOutput(1.51, 2), slice(noise, 0.51, 1)), 0);
+  renderSeconds(0.6);
+  EXPECT_EQ(measureDifference(getOutput(1.51, 2), slicePlayback(noise, 0.51, 1)), 0);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1", "ended 1"));
 }
 
 TEST_F(Transport, StartsFromTheBeginningAfterTheEnd) {
   const Signal noise = createNoise(1, kSampleRate);
   playSignal(noise);
-  render(1.5);
+  renderSeconds(1.5);
   player_.startPlayback();
-  render(0.6);
-  EXPECT_EQ(measureDifference(getOutput(1.5, 2), slice(noise, 0, 0.5)), 0);
+  renderSeconds(0.6);
+  EXPECT_EQ(measureDifference(getOutput(1.5, 2), slicePlayback(noise, 0, 0.5)), 0);
 }
 
 TEST_F(Transport, EndsAfterASeekPastTheEnd) {
   playSignal(createTone(10));
-  render(0.1);
+  renderSeconds(0.1);
   player_.seek(60000);
-  render(0.1);
+  renderSeconds(0.1);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1"));
 }
 
@@ -137,10 +137,10 @@ TEST_F(Transport, AppliesCallsMadeWhileTheFileIsOpening) {
   player_.startPlayback();
   EXPECT_EQ(loadLayer("rain", path).get(), "OK");
   openGate.set_value();
-  render(0.5);
+  renderSeconds(0.5);
 
   EXPECT_EQ(completion.get(), "OK");
-  EXPECT_EQ(getOutput(0.25, 0.3)[0].left, slice(noise, 1.25, 1.3)[0].left);
+  EXPECT_EQ(getOutput(0.25, 0.3)[0].left, slicePlayback(noise, 1.25, 1.3)[0].left);
   EXPECT_EQ(measureRms(recording_, &StereoFrame::right), 0);
 }
 
@@ -148,11 +148,11 @@ TEST_F(Transport, KeepsAMutedEarSilentAcrossAPause) {
   TrackSettings settings;
   settings.balanceL = 0;
   playSignal(createNoise(3, kSampleRate), settings);
-  render(0.2);
+  renderSeconds(0.2);
   player_.pausePlayback();
-  render(0.2);
+  renderSeconds(0.2);
   player_.startPlayback();
-  render(0.2);
+  renderSeconds(0.2);
   EXPECT_EQ(measureRms(recording_, &StereoFrame::left), 0);
   EXPECT_GT(measureRms(getOutput(0.41, 0.42), &StereoFrame::right), 0.01);
 }
@@ -160,7 +160,7 @@ TEST_F(Transport, KeepsAMutedEarSilentAcrossAPause) {
 TEST_F(Transport, ReportsAMissingFileOnlyThroughTheCallback) {
   Completion completion = loadTrack(directory_.getPath("missing.mp3"));
   player_.startPlayback();
-  render(1.2);
+  renderSeconds(1.2);
   EXPECT_EQ(completion.get(), "FILE_NOT_FOUND");
   EXPECT_THAT(listener_.getEvents(), IsEmpty());
   EXPECT_EQ(output_.activeRenderer, nullptr);
@@ -172,11 +172,11 @@ TEST_F(Transport, ReportsAReadErrorAndStops) {
   Completion completion;
   player_.loadTrack({1, [file] { return file; }, {}}, 0, createCallback(completion));
   player_.startPlayback();
-  render(0.1);
+  renderSeconds(0.1);
   // Reading from a descriptor that refers to a directory fails.
   const File directory(open(directory_.getPath().c_str(), O_RDONLY));
   dup2(directory.getDescriptor(), file->getDescriptor());
-  render(6);
+  renderSeconds(6);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("IO_FAILED 1"));
   EXPECT_LT(measureDiscontinuity(getOutput(0.1, 6)), kClickThreshold);
   EXPECT_EQ(measurePeak(getOutput(5, 6)), 0);
@@ -188,12 +188,12 @@ TEST_F(Transport, ReplacesTheSourceWithoutInterruptionAndClosesTheOldFile) {
   Completion completion;
   player_.loadTrack({1, [oldFile] { return oldFile; }, {}}, 0, createCallback(completion));
   player_.startPlayback();
-  render(1);
+  renderSeconds(1);
   player_.replaceTrackSource(1, createTrack(1, writeFile(noise)).openFile,
                              createCallback(completion));
   EXPECT_EQ(completion.get(), "OK");
   EXPECT_EQ(oldFile.use_count(), 1);
-  render(7.1);
+  renderSeconds(7.1);
   EXPECT_EQ(measureDifference(getOutput(0, 8), noise), 0);
 }
 
@@ -203,7 +203,7 @@ TEST_F(Transport, KeepsTheOldSourceWhenItsReplacementFails) {
   Completion completion;
   player_.replaceTrackSource(1, createTrack(1, directory_.getPath("missing.wav")).openFile,
                              createCallback(completion));
-  render(5.1);
+  renderSeconds(5.1);
   EXPECT_EQ(completion.get(), "FILE_NOT_FOUND");
   EXPECT_EQ(measureDifference(getOutput(0, 5), noise), 0);
 }
@@ -212,7 +212,7 @@ TEST_F(Transport, CountsAnUnderrunAndContinuesWithoutAClick) {
   const std::string path = writeFile(createTone(10));
   loadTrack(path);
   player_.startPlayback();
-  render(0.1);
+  renderSeconds(0.1);
   std::promise<void> hasBlocked;
   std::promise<void> openGate;
   const FileOpener blockDecoder = [&] {
@@ -225,7 +225,7 @@ TEST_F(Transport, CountsAnUnderrunAndContinuesWithoutAClick) {
   hasBlocked.get_future().wait();
   pullFrames(4 * kSampleRate);
   openGate.set_value();
-  render(1);
+  renderSeconds(1);
 
   EXPECT_EQ(player_.getUnderrunCount(), 1);
   EXPECT_LT(measureDiscontinuity(getOutput(0.1, 5)), kClickThreshold);
@@ -234,18 +234,18 @@ TEST_F(Transport, CountsAnUnderrunAndContinuesWithoutAClick) {
 
 TEST_F(Transport, StopsTheStreamWhenSilentAndRestartsItOnDemand) {
   playSignal(createTone(3));
-  render(0.2);
+  renderSeconds(0.2);
   player_.pausePlayback();
-  render(1.2);
+  renderSeconds(1.2);
   EXPECT_EQ(output_.activeRenderer, nullptr);
   player_.startPlayback();
-  render(0.2);
+  renderSeconds(0.2);
   EXPECT_GT(measureMinimumRms(getOutput(1.42, 1.55)), 0.1);
 }
 
 TEST_F(Transport, StopsAPausedStreamWhoseCallbacksHaveCeased) {
   playSignal(createTone(1));
-  render(0.3);
+  renderSeconds(0.3);
   AudioRenderer* const renderer = output_.activeRenderer;
   player_.pausePlayback();
   output_.activeRenderer.wait(renderer);
@@ -256,29 +256,29 @@ TEST_F(Transport, StopsAPausedStreamWhoseCallbacksHaveCeased) {
 
 TEST_F(Transport, StartsTheDeviceAgainOnEveryPlay) {
   playSignal(createTone(1));
-  render(0.1);
+  renderSeconds(0.1);
   const int startCount = output_.startCount;
   player_.startPlayback();
-  render(0.1);
+  renderSeconds(0.1);
   EXPECT_GT(output_.startCount, startCount);
 }
 
 TEST_F(Transport, ReportsAnOutputThatDoesNotStartAndRecovers) {
   output_.failsToStart = true;
   playSignal(createTone(1));
-  render(0.1);
+  renderSeconds(0.1);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("OUTPUT_FAILED"));
   output_.failsToStart = false;
   player_.startPlayback();
-  render(0.2);
+  renderSeconds(0.2);
   EXPECT_GT(measureMinimumRms(getOutput(0.12, 0.25)), 0.1);
 }
 
 TEST_F(Transport, PausesWhenTheOutputFails) {
   playSignal(createTone(1));
-  render(0.3);
+  renderSeconds(0.3);
   output_.activeRenderer.load()->reportOutputFailure("device lost");
-  render(0.1);
+  renderSeconds(0.1);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("OUTPUT_FAILED"));
   EXPECT_EQ(output_.activeRenderer, nullptr);
   EXPECT_EQ(getPositionMs(), 300);
@@ -290,10 +290,10 @@ TEST_F(Transport, RefusesAnInvalidArgumentAndKeepsPlaying) {
   player_.setEffect(createEffect(3), 80);
   player_.setBalance(2, 1);
   player_.seek(std::nan(""));
-  render(0.6);
+  renderSeconds(0.6);
   EXPECT_THAT(listener_.getEvents(),
               ElementsAre("INVALID_ARGUMENT", "INVALID_ARGUMENT", "INVALID_ARGUMENT"));
-  EXPECT_EQ(measureDifference(getOutput(0, 0.5), slice(noise, 0, 0.5)), 0);
+  EXPECT_EQ(measureDifference(getOutput(0, 0.5), slicePlayback(noise, 0, 0.5)), 0);
 }
 
 class SourceSampleRate : public PlayerFixture, public testing::WithParamInterface<int> {};
@@ -301,9 +301,9 @@ class SourceSampleRate : public PlayerFixture, public testing::WithParamInterfac
 TEST_P(SourceSampleRate, PlaysAtTheRightPitchAndLength) {
   loadTrack(writeFile(createTone(1, GetParam()), GetParam()));
   player_.startPlayback();
-  render(0.99);
+  renderSeconds(0.99);
   EXPECT_THAT(listener_.getEvents(), IsEmpty());
-  render(0.02);
+  renderSeconds(0.02);
   EXPECT_THAT(listener_.getEvents(), ElementsAre("ended 1"));
   EXPECT_NEAR(measureFrequency(getOutput(0.1, 0.9), kSampleRate), 220, 0.05);
 }

@@ -59,7 +59,7 @@ TEST(ResetTest, LeavesNoTraceOfEarlierAudio) {
   StretchHarness harness(input, {2, -5, 96000, kSampleRate});
   harness.renderSeconds(0.2);
 
-  harness.stretcher.reset(kSampleRate, 0.8, 3);
+  harness.stretcher.resetState(kSampleRate, 0.8, 3);
   harness.readFrameCount = 0;
   harness.output.clear();
   harness.renderToPosition(input.size());

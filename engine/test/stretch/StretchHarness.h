@@ -43,7 +43,7 @@ class StretchHarness final : public FrameSource {
         availableFrameCount(input.size()),
         input_(std::move(input)),
         outputSampleRate_(settings.outputSampleRate) {
-    stretcher.reset(settings.sourceSampleRate, settings.speed, settings.pitchSemitones);
+    stretcher.resetState(settings.sourceSampleRate, settings.speed, settings.pitchSemitones);
   }
 
   size_t readFrames(std::span<StereoFrame> destination) noexcept override {

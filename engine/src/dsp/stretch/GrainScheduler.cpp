@@ -23,8 +23,8 @@ constexpr double kMaxCatchUpFactor = 1.5;
 
 GrainScheduler::GrainScheduler(int maxHopSize) : onsetDetector_(maxHopSize / kOnsetBlocksPerHop) {}
 
-void GrainScheduler::reset(int hopSize, int windowSize) noexcept {
-  onsetDetector_.reset(hopSize / kOnsetBlocksPerHop);
+void GrainScheduler::resetState(int hopSize, int windowSize) noexcept {
+  onsetDetector_.resetState(hopSize / kOnsetBlocksPerHop);
   hopSize_ = hopSize;
   windowSize_ = windowSize;
   outputCenter_ = sourceCenter_ = hopSize;

@@ -33,7 +33,7 @@ class GrainScheduler {
   explicit GrainScheduler(int maxHopSize);
 
   // The grains at 0 and at `hopSize` count as scheduled, each at the same source position.
-  void reset(int hopSize, int windowSize) noexcept;
+  void resetState(int hopSize, int windowSize) noexcept;
 
   // The next two grains follow the time map even through an attack, so that a new speed is heard.
   void interruptAttack() noexcept { forcedGrainCount_ = 2; }

@@ -16,7 +16,7 @@ constexpr float kNoiseFloorEnergy = 1e-9F;
 
 }  // namespace
 
-void OnsetDetector::reset(int blockSize) noexcept {
+void OnsetDetector::resetState(int blockSize) noexcept {
   blockSize_ = blockSize;
   nextBlockIndex_ = 0;
   onsetIndex_.reset();

@@ -18,7 +18,7 @@ class OnsetDetector {
   explicit OnsetDetector(int maxBlockSize) : frames_(maxBlockSize + 1) {}
 
   // `blockSize` is even, and at most the constructor's.
-  void reset(int blockSize) noexcept;
+  void resetState(int blockSize) noexcept;
 
   // Returns the first onset from `startIndex` on, scanning no block that starts after `endIndex`.
   // The attack begins within one block after it. `startIndex` never decreases between calls.

@@ -43,16 +43,16 @@ PhaseVocoder::PhaseVocoder(int maxSampleRate)
       outputSpectrum_(allocateComplexBuffer(transform_->getWindowSize())),
       playingGrain_(2 * hopSize_),
       nextGrain_(2 * hopSize_) {
-  reset(maxSampleRate);
+  resetState(maxSampleRate);
 }
 
-void PhaseVocoder::reset(int sampleRate) noexcept {
+void PhaseVocoder::resetState(int sampleRate) noexcept {
   hopSize_ = getHopSize(sampleRate);
   transform_ = &*std::find_if(transforms_.begin(), transforms_.end(), [&](const auto& transform) {
     return transform.getHopSize() == hopSize_;
   });
-  source_.reset(kSourceBufferHops * hopSize_);
-  scheduler_.reset(hopSize_, transform_->getWindowSize());
+  source_.resetState(kSourceBufferHops * hopSize_);
+  scheduler_.resetState(hopSize_, transform_->getWindowSize());
   grain_ = {.sourceCenter = hopSize_};
   isRotated_ = false;
   nextStep_ = kSchedule;

@@ -21,7 +21,7 @@ class PhaseVocoder {
   // For sample rates up to `maxSampleRate`.
   explicit PhaseVocoder(int maxSampleRate);
 
-  void reset(int sampleRate) noexcept;
+  void resetState(int sampleRate) noexcept;
 
   // Both apply to the following frames. `timeMap.rate` is between 0.25 and 4.
   void setSource(FrameSource& source) noexcept { source_.setSource(source); }

@@ -9,10 +9,10 @@ Resampler::Resampler(double maxStep)
     : kernel_(maxStep),
       left_(2 * ResamplingPlanner::getMaxNewFrameCount(maxStep)),
       right_(left_.size()) {
-  reset(maxStep);
+  resetState(maxStep);
 }
 
-void Resampler::reset(double maxStep) noexcept {
+void Resampler::resetState(double maxStep) noexcept {
   historyLength_ = SincKernel::getTapCount(maxStep) / 2;
   std::fill_n(left_.begin(), historyLength_, 0.0F);
   std::fill_n(right_.begin(), historyLength_, 0.0F);

@@ -20,7 +20,7 @@ class Resampler {
   explicit Resampler(double maxStep);
 
   // `maxStep` is the planner's, and at most the constructor's.
-  void reset(double maxStep) noexcept;
+  void resetState(double maxStep) noexcept;
 
   // `newFrames` holds the next `plan.newFrameCount` frames of the input.
   void renderBlock(const ResamplingPlan& plan, std::span<const StereoFrame> newFrames,

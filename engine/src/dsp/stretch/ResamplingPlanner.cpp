@@ -19,7 +19,7 @@ int ResamplingPlanner::getMaxNewFrameCount(double maxStep) {
   return static_cast<int>(kBlockSize * (maxStep + 1)) + SincKernel::getTapCount(maxStep);
 }
 
-void ResamplingPlanner::reset(double maxStep) noexcept {
+void ResamplingPlanner::resetState(double maxStep) noexcept {
   *this = {};
   kernelLookahead_ = SincKernel::getTapCount(maxStep) / 2 + 1;
 }

@@ -25,7 +25,7 @@ class ResamplingPlanner {
   static int getMaxNewFrameCount(double maxStep);
 
   // `maxStep` bounds the steps until the next reset.
-  void reset(double maxStep) noexcept;
+  void resetState(double maxStep) noexcept;
 
   // A constant `step` of 1 moves to a whole frame, from where the blocks are exact copies.
   ResamplingPlan planBlock(double step) noexcept;

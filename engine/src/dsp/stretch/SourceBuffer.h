@@ -16,7 +16,7 @@ class SourceBuffer {
   explicit SourceBuffer(int maxCapacity) : frames_(maxCapacity) {}
 
   // `capacity` is a power of two, and at most the constructor's.
-  void reset(int capacity) noexcept {
+  void resetState(int capacity) noexcept {
     capacity_ = capacity;
     endIndex_ = 0;
   }

@@ -38,19 +38,19 @@ TimeStretcher::TimeStretcher(int outputSampleRate)
       vocoderFrames_(ResamplingPlanner::getMaxNewFrameCount(
           getMaxStep(kMaxSourceSampleRate, outputSampleRate))),
       resampler_(getMaxStep(kMaxSourceSampleRate, outputSampleRate)) {
-  reset(outputSampleRate, 1, 0);
+  resetState(outputSampleRate, 1, 0);
 }
 
 void TimeStretcher::startVocoderThread() {
   vocoderThread_.emplace(vocoderStage_, outputSampleRate_, vocoderFrames_.size());
 }
 
-void TimeStretcher::reset(int sourceSampleRate, double speed, double pitchSemitones) noexcept {
+void TimeStretcher::resetState(int sourceSampleRate, double speed, double pitchSemitones) noexcept {
   sampleRateRatio_ = static_cast<double>(sourceSampleRate) / outputSampleRate_;
   const Rates rates = createRates(speed, pitchSemitones);
   const double maxStep = getMaxStep(sourceSampleRate, outputSampleRate_);
-  vocoderStage_.reset(sourceSampleRate, rates, maxStep);
-  resampler_.reset(maxStep);
+  vocoderStage_.resetState(sourceSampleRate, rates, maxStep);
+  resampler_.resetState(maxStep);
   blockOffset_ = block_.size();
   sourceStep_ = rates.speed * sampleRateRatio_;
   blockPosition_ = -(blockOffset_ * sourceStep_);

@@ -15,7 +15,7 @@
 namespace undertone {
 
 // Changes speed and pitch independently, and converts the source's sample rate to the output's.
-// Positions are in source frames, counted from the first frame read after reset().
+// Positions are in source frames, counted from the first frame read after resetState().
 // Speed is clamped to [0.5, 2] and pitch to 12 semitones either way.
 // Only the constructor and startVocoderThread() allocate. The methods belong to one thread, such as
 // the audio thread.
@@ -35,7 +35,7 @@ class TimeStretcher {
   bool hasVocoderThread() const noexcept { return vocoderThread_.has_value(); }
 
   // Discards all buffered audio. The next output frame is the next frame that the source returns.
-  void reset(int sourceSampleRate, double speed, double pitchSemitones) noexcept;
+  void resetState(int sourceSampleRate, double speed, double pitchSemitones) noexcept;
 
   // Ramps speed and pitch from their current values over `fadeMs`.
   void setRates(double speed, double pitchSemitones, double fadeMs) noexcept;

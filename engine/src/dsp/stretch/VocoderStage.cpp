@@ -14,11 +14,11 @@ constexpr double kPredictionSeconds = 0.018;
 VocoderStage::VocoderStage(int maxSourceSampleRate, int outputSampleRate)
     : outputSampleRate_(outputSampleRate), vocoder_(maxSourceSampleRate) {}
 
-void VocoderStage::reset(int sourceSampleRate, Rates rates, double maxStep) noexcept {
+void VocoderStage::resetState(int sourceSampleRate, Rates rates, double maxStep) noexcept {
   sampleRateRatio_ = static_cast<double>(sourceSampleRate) / outputSampleRate_;
   ramp_.startRamp(rates, rates, 0);
-  vocoder_.reset(sourceSampleRate);
-  planner_.reset(maxStep);
+  vocoder_.resetState(sourceSampleRate);
+  planner_.resetState(maxStep);
   sourcePosition_ = 0;
 }
 

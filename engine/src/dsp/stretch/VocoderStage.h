@@ -27,7 +27,7 @@ class VocoderStage {
   VocoderStage(int maxSourceSampleRate, int outputSampleRate);
 
   // `maxStep` bounds the resampler's steps.
-  void reset(int sourceSampleRate, Rates rates, double maxStep) noexcept;
+  void resetState(int sourceSampleRate, Rates rates, double maxStep) noexcept;
 
   RateRamp& getRamp() noexcept { return ramp_; }
   PhaseVocoder& getVocoder() noexcept { return vocoder_; }
