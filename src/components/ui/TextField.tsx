@@ -28,7 +28,7 @@ function ThemedInput({ style, ...inputProps }: InputProps) {
   );
 }
 
-interface TextFieldProps extends InputProps {
+export interface TextFieldProps extends InputProps {
   label: string;
   error?: string | null;
   /** Fills the free height of its parent. */

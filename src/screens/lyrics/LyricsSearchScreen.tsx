@@ -3,10 +3,10 @@ import Search from 'lucide-react-native/icons/search';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { QueryField } from '@/components/QueryField';
 import { useConfirm } from '@/components/ui/ConfirmationProvider';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenContent, ScreenHeader } from '@/components/ui/Screen';
-import { TextField } from '@/components/ui/TextField';
 import { useStores } from '@/hooks/useStores';
 import { useToasts } from '@/hooks/useToasts';
 import type { ScreenProps } from '@/navigation/routes';
@@ -40,23 +40,23 @@ function QueryForm({ initialQuery, onSubmit }: QueryFormProps) {
     }
   }
 
-  const inputProps = {
-    autoCorrect: false,
-    returnKeyType: 'search',
-    onSubmitEditing: submitQuery,
-  } as const;
   return (
     <>
-      <TextField
-        {...inputProps}
+      <QueryField
         label="Title"
         value={title}
         error={isTitleMissing ? 'Enter a title to search for.' : null}
         onChangeText={setTitle}
+        onSubmitEditing={submitQuery}
       />
       <View style={styles.row}>
         <View style={styles.artistField}>
-          <TextField {...inputProps} label="Artist" value={artist} onChangeText={setArtist} />
+          <QueryField
+            label="Artist"
+            value={artist}
+            onChangeText={setArtist}
+            onSubmitEditing={submitQuery}
+          />
         </View>
         <IconButton
           icon={Search}

@@ -2,10 +2,10 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { QueryField } from '@/components/QueryField';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
 import { PAGE_PADDING } from '@/theme/tokens';
 
 import { CoverResults, type CoverQuery, type CoverResultsActions } from './CoverResults';
@@ -27,19 +27,24 @@ function CoverSearch({ initialQuery, ...actions }: CoverSearchProps) {
     setQuery({ artist: artist.trim(), album: album.trim() });
   }
 
-  const inputProps = {
-    autoCorrect: false,
-    returnKeyType: 'search',
-    onSubmitEditing: submitQuery,
-  } as const;
   return (
     <>
       <View style={styles.form}>
         <View style={styles.field}>
-          <TextField {...inputProps} label="Artist" value={artist} onChangeText={setArtist} />
+          <QueryField
+            label="Artist"
+            value={artist}
+            onChangeText={setArtist}
+            onSubmitEditing={submitQuery}
+          />
         </View>
         <View style={styles.field}>
-          <TextField {...inputProps} label="Album" value={album} onChangeText={setAlbum} />
+          <QueryField
+            label="Album"
+            value={album}
+            onChangeText={setAlbum}
+            onSubmitEditing={submitQuery}
+          />
         </View>
         <IconButton
           icon={Search}
