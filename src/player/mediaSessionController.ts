@@ -33,7 +33,7 @@ interface ControllerOptions {
 /**
  * Shows what is audible in the media session, and decides what the session's commands,
  * interruptions and the sleep timer pause and resume. Returns the function to call after a change
- * of the ambient mix or of a track's tags.
+ * of the ambient mix.
  */
 export function connectMediaSession(options: ControllerOptions): () => void {
   const { mediaSession, audioEngine, player, ambient, getTrackItem, reportError } = options;

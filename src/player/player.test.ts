@@ -257,6 +257,13 @@ describe('a restart', () => {
     expect(app.stores.player.playback.getState()).toMatchObject({ queue, isPlaying: false });
   });
 
+  it('does not write the restored queue back to the database', async () => {
+    const app = await startPlaying(['A', 'B']);
+    const executeBatch = jest.spyOn(app.services.sqlite, 'executeBatch');
+    await restartStores(app);
+    expect(executeBatch).not.toHaveBeenCalled();
+  });
+
   it('resumes at the saved position with the saved balance', async () => {
     const [, app] = await restartAtSecondTrack();
     await app.stores.player.startPlayback();

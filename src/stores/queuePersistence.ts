@@ -19,12 +19,35 @@ const orderSchema = z.object({
 });
 const positionSchema = z.object({ currentId: z.string().nullable(), positionMs: z.number() });
 
-/** Saves the queue and the position from now on. */
-export function persistQueue({ database, player, toasts }: CoreStores) {
+async function loadSavedQueue({ database, library }: CoreStores) {
+  const [order, position] = await Promise.all([
+    selectPreference(database, ORDER_ID, orderSchema),
+    selectPreference(database, POSITION_ID, positionSchema),
+    library.getState().waitUntilComplete(),
+  ]);
+  if (!order || !position) {
+    return null;
+  }
+  const { tracksById } = library.getState();
+  const savedQueue: Queue = { ...order, currentId: position.currentId };
+  const queue = filterQueue(savedQueue, (id) => tracksById.has(id));
+  return { queue, positionMs: position.positionMs };
+}
+
+/**
+ * Saves the queue and the position from now on. Returns a function that restores the saved ones,
+ * paused, unless the user has already chosen a track.
+ */
+export function persistQueue(core: CoreStores): () => Promise<void> {
+  const { database, player, toasts } = core;
+  let isRestoring = false;
   let savedPositionMs = 0;
   let hasReportedFailure = false;
 
   function saveValue(id: string, value: unknown) {
+    if (isRestoring) {
+      return;
+    }
     savePreference(database, id, value).catch((error: unknown) => {
       // A full disk would otherwise raise a toast every few seconds.
       if (!hasReportedFailure) {
@@ -56,20 +79,16 @@ export function persistQueue({ database, player, toasts }: CoreStores) {
       savePosition();
     }
   });
-}
 
-/** Restores the saved queue and position, paused, unless the user has already chosen a track. */
-export async function restoreQueue({ database, library, player }: CoreStores) {
-  const [order, position] = await Promise.all([
-    selectPreference(database, ORDER_ID, orderSchema),
-    selectPreference(database, POSITION_ID, positionSchema),
-    library.getState().waitUntilComplete(),
-  ]);
-  if (!order || !position) {
-    return;
-  }
-  const { tracksById } = library.getState();
-  const savedQueue: Queue = { ...order, currentId: position.currentId };
-  const queue = filterQueue(savedQueue, (id) => tracksById.has(id));
-  player.restoreQueue(queue, position.positionMs);
+  return async function restoreQueue() {
+    const saved = await loadSavedQueue(core);
+    if (saved) {
+      isRestoring = true;
+      try {
+        player.restoreQueue(saved.queue, saved.positionMs);
+      } finally {
+        isRestoring = false;
+      }
+    }
+  };
 }

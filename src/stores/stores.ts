@@ -5,7 +5,7 @@ import { connectSession } from './connectSession';
 import { loadCoreStores, type CoreStores } from './coreStores';
 import { loadExportStore, type ExportStore } from './exportStore';
 import { createLyricsStore, type LyricsStore } from './lyricsStore';
-import { persistQueue, restoreQueue } from './queuePersistence';
+import { persistQueue } from './queuePersistence';
 import { loadTagStore, type TagStore } from './tagStore';
 
 export interface Stores extends CoreStores, AmbientStores {
@@ -21,9 +21,9 @@ export async function loadStores(services: Services): Promise<Stores> {
   const exports = await loadExportStore({ ...core, ...ambientStores, tags });
 
   connectSession(core, getAmbientPlayback(ambientStores));
+  const restoreQueue = persistQueue(core);
   // It loads the whole library, which must not delay the first screen.
-  setTimeout(() => restoreQueue(core).catch(core.toasts.getState().showError), 0);
-  persistQueue(core);
+  setTimeout(() => restoreQueue().catch(core.toasts.getState().showError), 0);
   return { ...core, ...ambientStores, exports, lyrics: createLyricsStore(core), tags };
 }
 
