@@ -1,11 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import Search from 'lucide-react-native/icons/search';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { QueryField } from '@/components/QueryField';
+import { QuerySubmitButton } from '@/components/QuerySubmitButton';
 import { useConfirm } from '@/components/ui/ConfirmationProvider';
-import { IconButton } from '@/components/ui/IconButton';
 import { ScreenContent, ScreenHeader } from '@/components/ui/Screen';
 import { useStores } from '@/hooks/useStores';
 import { useToasts } from '@/hooks/useToasts';
@@ -58,13 +57,7 @@ function QueryForm({ initialQuery, onSubmit }: QueryFormProps) {
             onSubmitEditing={submitQuery}
           />
         </View>
-        <IconButton
-          icon={Search}
-          label="Search"
-          size="transport"
-          variant="solid"
-          onPress={submitQuery}
-        />
+        <QuerySubmitButton onPress={submitQuery} />
       </View>
     </>
   );

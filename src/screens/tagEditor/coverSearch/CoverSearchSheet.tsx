@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { QueryField } from '@/components/QueryField';
+import { QuerySubmitButton } from '@/components/QuerySubmitButton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { PAGE_PADDING } from '@/theme/tokens';
 
@@ -46,13 +46,7 @@ function CoverSearch({ initialQuery, ...actions }: CoverSearchProps) {
             onSubmitEditing={submitQuery}
           />
         </View>
-        <IconButton
-          icon={Search}
-          label="Search"
-          size="transport"
-          variant="solid"
-          onPress={submitQuery}
-        />
+        <QuerySubmitButton onPress={submitQuery} />
       </View>
       {query.artist === '' && query.album === '' ? (
         <EmptyState
